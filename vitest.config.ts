@@ -18,6 +18,7 @@ export default defineConfig({
         test: {
           name: 'e2e',
           include: ['e2e/**/*.test.ts'],
+          globalSetup: 'e2e/support/globalSetup.ts',
           testTimeout: 180_000,
           hookTimeout: 300_000,
           fileParallelism: false,

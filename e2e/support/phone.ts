@@ -1,0 +1,55 @@
+import type { Fix } from '@scenic/core/geo/fix';
+import type { LatLng } from '@scenic/core/geo/latLng';
+import { chromiumPath } from '@scenic/core/testing/needs';
+import { type Browser, type BrowserContextOptions, chromium } from 'playwright-core';
+import { installFakeDevice } from './fakeDevice.js';
+
+export interface PhoneOptions extends BrowserContextOptions {
+  position?: LatLng;
+  permission?: 'granted' | 'denied' | 'prompt';
+  /** Where the page's clock starts. It runs on from there. */
+  time?: Date;
+}
+
+export const launchBrowser = () =>
+  chromium.launch({ executablePath: chromiumPath, args: ['--disable-background-networking', '--disable-quic'] });
+
+/** One driver's browser, at phone size, with a fake GPS and voice. */
+export async function newPhone(browser: Browser, url: string, options: PhoneOptions = {}) {
+  const { position, permission = position ? 'granted' : 'prompt', time, ...contextOptions } = options;
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-IE',
+    timezoneId: 'Europe/Andorra',
+    reducedMotion: 'reduce',
+    ...contextOptions,
+  });
+  context.setDefaultTimeout(45_000);
+  await context.addInitScript(installFakeDevice, { position, permission });
+  if (time) await context.clock.setSystemTime(time);
+
+  const page = await context.newPage();
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    // Chromium also logs each refused request, and many tests cause one on purpose.
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+      errors.push(message.text());
+  });
+
+  return {
+    page,
+    context,
+    errors,
+    /** Opens a path of the app, such as `routes/coll-dordino`. */
+    open: (appPath = '') => page.goto(`${url}/app/${appPath}`),
+    moveTo: (fix: LatLng & Partial<Fix>) => page.evaluate((next) => window.fakeDevice.moveTo(next), fix),
+    spoken: (): Promise<{ text: string; lang: string }[]> => page.evaluate(() => window.fakeDevice.spoken),
+    isWatchingLocation: () => page.evaluate(() => window.fakeDevice.watchers.size > 0),
+    tap: (name: string | RegExp) =>
+      page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click(),
+    see: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+  };
+}
+
+export type Phone = Awaited<ReturnType<typeof newPhone>>;
