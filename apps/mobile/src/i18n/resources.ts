@@ -1,0 +1,14 @@
+import common from './strings';
+
+/** Each feature keeps its strings in its own `strings` folder. Its name here is the first part of its keys. */
+export const FEATURE_STRINGS = {
+  common,
+};
+
+type Features = typeof FEATURE_STRINGS;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: { [Feature in keyof Features]: Features[Feature]['en'] } };
+  }
+}

@@ -1,0 +1,25 @@
+import { loadAsync } from 'expo-font';
+import { type ReactNode, useEffect, useState } from 'react';
+import { i18n } from '../i18n/i18n';
+import { keptStoresLoaded, onKeepFailed } from '../storage/keptStore';
+import { FONT_FILES } from '../theme/fonts';
+import { toast } from '../ui/toast';
+import { Providers } from './Providers';
+import { RootNavigator } from './RootNavigator';
+
+export function App(): ReactNode {
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    // A font that fails to load leaves the system's own, which is no reason not to start.
+    void Promise.allSettled([loadAsync(FONT_FILES), keptStoresLoaded()]).then(() => setReady(true));
+    return onKeepFailed(() => toast(i18n.t('common.keepFailed')));
+  }, []);
+
+  if (!isReady) return null;
+  return (
+    <Providers>
+      <RootNavigator />
+    </Providers>
+  );
+}

@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProfileScreen } from '../profile/ProfileScreen';
+import { useIsWide } from '../theme/theme';
+import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { type Glyph, Icon } from '../ui/Icon';
+import type { TabParams } from './screens';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const tab = (title: string, icon: Glyph) => ({
+  title,
+  tabBarIcon: ({ focused }: { focused: boolean }) => <Icon icon={icon} size={22} color={focused ? 'ink' : 'inkSoft'} />,
+});
+
+export function Tabs(): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+    >
+      <Tab.Screen name="Profile" component={ProfileScreen} options={tab(t('common.tabs.profile'), UserRound)} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,22 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { webAppUrl } from '../api/serverUrl';
+import type { StackParams } from './screens';
+
+/** The browser hands over its whole path; a phone hands over what follows a prefix. */
+const basePath = Platform.OS === 'web' ? new URL(webAppUrl).pathname.slice(1) : '';
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['scenic://', webAppUrl],
+  config: {
+    path: basePath || undefined,
+    // A screen that was opened by a link still has the tabs to go back to.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Discover: '', Planner: 'planner', Profile: 'profile' } },
+      Route: 'routes/:id',
+      Settings: 'settings',
+      Credits: 'credits',
+    },
+  },
+};

@@ -1,0 +1,21 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParams = {
+  Discover: undefined;
+  Planner: undefined;
+  Profile: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Route: { id: string };
+  Settings: undefined;
+  Credits: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how `useNavigation` gets its types
+    interface RootParamList extends StackParams {}
+  }
+}

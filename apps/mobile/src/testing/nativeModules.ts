@@ -1,0 +1,7 @@
+// Stand-ins for the native modules that Jest cannot load.
+import { jest } from '@jest/globals';
+
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('../storage/rows', () => require('./memoryRows'));
