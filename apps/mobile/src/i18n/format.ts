@@ -12,6 +12,8 @@ export interface FormatOptions {
 /** Everything goes in metric, and comes out in the driver's language and units. */
 export interface Format {
   number(value: number, maxDecimals?: number): string;
+  /** For a field that is typed in: no separator between thousands. */
+  editable(value: number, maxDecimals: number): string;
   distance(metres: number): string;
   /** A height or an ascent. */
   height(metres: number): string;
@@ -74,6 +76,8 @@ export function createFormat({ language, locale, units, currency }: FormatOption
     duration,
     speedValue,
     speedUnit,
+    editable: (value, maximumFractionDigits) =>
+      new Intl.NumberFormat(locale, { maximumFractionDigits, useGrouping: false }).format(value),
     speed: (kmh) => withUnit(speedValue(kmh), speedUnit),
     height: (metres) => (isMetric ? withUnit(number(metres), 'm') : withUnit(number(metres / M_PER_FOOT), 'ft')),
     percent: (share) => new Intl.NumberFormat(locale, { style: 'percent' }).format(share),

@@ -1,12 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSettings } from '../settings/settingsStore';
+import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { vehicleType, fuelType, drivingStyle } = useSettings();
+  const summary = [
+    t(`settings.vehicle.${vehicleType}`),
+    t(`settings.fuel.${fuelType}`),
+    t(`settings.style.${drivingStyle}`),
+  ];
   return (
     <Screen isTab title={t('common.tabs.profile')}>
-      {null}
+      <View>
+        <ListRow
+          opens
+          icon={Settings2}
+          title={t('settings.title')}
+          subtitle={summary.join(' · ')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+        <ListRow
+          opens
+          icon={BookOpen}
+          title={t('settings.credits.title')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+      </View>
     </Screen>
   );
 }

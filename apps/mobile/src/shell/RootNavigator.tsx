@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
+import { CreditsScreen } from '../settings/CreditsScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
 import { useTheme } from '../theme/theme';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { linking } from './linking';
@@ -31,6 +33,8 @@ export function RootNavigator(): ReactNode {
         screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

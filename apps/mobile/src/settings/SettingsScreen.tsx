@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { space } from '../theme/tokens';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { DrivingStyleField, LanguageField, RoadPrefsField, ThemeField, UnitsField, VehicleField } from './fields';
+import { FuelFields } from './FuelFields';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')}>
+      <Section title={t('settings.sections.display')} gap={space.lg}>
+        <LanguageField />
+        <UnitsField />
+        <ThemeField />
+      </Section>
+      <Section title={t('settings.sections.vehicle')} gap={space.lg}>
+        <VehicleField />
+        <FuelFields />
+      </Section>
+      <Section title={t('settings.sections.roads')} gap={space.lg}>
+        <DrivingStyleField />
+        <RoadPrefsField />
+      </Section>
+    </Screen>
+  );
+}

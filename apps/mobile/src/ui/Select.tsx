@@ -1,0 +1,67 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../theme/theme';
+import { radius, size, space } from '../theme/tokens';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import type { Option } from './option';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SelectProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of many choices, picked from a sheet. */
+export function Select<Value extends string>({ label, options, value, onChange }: SelectProps<Value>): ReactNode {
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value)?.label ?? value;
+  return (
+    <Field label={label}>
+      <Touchable aria-label={`${label}: ${chosen}`} onPress={() => setOpen(true)} style={styles.select}>
+        <Text style={styles.chosen}>{chosen}</Text>
+        <Icon icon={ChevronDown} color="inkSoft" size={18} />
+      </Touchable>
+      {isOpen && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={label}>
+            {options.map((option) => (
+              <ListRow
+                key={option.value}
+                title={option.label}
+                icon={option.icon}
+                checked={option.value === value}
+                onPress={() => {
+                  setOpen(false);
+                  onChange(option.value);
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </Field>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  select: {
+    minHeight: size.target + 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.plate,
+    backgroundColor: colors.sheet,
+  },
+  chosen: { flex: 1 },
+}));
