@@ -24,8 +24,27 @@
       }
       #root {
         display: flex;
-        hyphens: manual;
-        scrollbar-width: thin;
+      }
+      input[type='range'] {
+        appearance: none;
+        height: 44px;
+        margin: 0;
+        background: var(--track) center / 100% 2px no-repeat;
+        cursor: pointer;
+      }
+      input[type='range']::-webkit-slider-thumb {
+        appearance: none;
+        width: 22px;
+        height: 22px;
+        border-radius: 50%;
+        background: var(--thumb);
+      }
+      input[type='range']::-moz-range-thumb {
+        width: 22px;
+        height: 22px;
+        border: 0;
+        border-radius: 50%;
+        background: var(--thumb);
       }
       @media (prefers-color-scheme: dark) {
         body {

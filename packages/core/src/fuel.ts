@@ -3,7 +3,8 @@ import { KM_PER_MILE } from './units';
 
 const LITRES_PER_UK_GALLON = 4.54609;
 
-export type ConsumptionUnit = 'litresPer100Km' | 'mpg' | 'kwhPer100Km';
+export const CONSUMPTION_SYMBOLS = { litresPer100Km: 'L/100 km', mpg: 'mpg', kwhPer100Km: 'kWh/100 km' } as const;
+export type ConsumptionUnit = keyof typeof CONSUMPTION_SYMBOLS;
 
 /** Unrounded. It is shown to the whole unit of currency, and marked as an estimate. */
 export function fuelCost(

@@ -1,9 +1,11 @@
+import route from '../route/strings';
 import settings from '../settings/strings';
 import common from './strings';
 
 /** Each feature keeps its strings in its own `strings` folder. Its name here is the first part of its keys. */
 export const FEATURE_STRINGS = {
   common,
+  route,
   settings,
 };
 

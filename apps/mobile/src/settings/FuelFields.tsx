@@ -1,5 +1,11 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { type ConsumptionUnit, convertConsumption, fuelCost, usualConsumptionUnit } from '@scenic/core/fuel';
+import {
+  CONSUMPTION_SYMBOLS,
+  type ConsumptionUnit,
+  convertConsumption,
+  fuelCost,
+  usualConsumptionUnit,
+} from '@scenic/core/fuel';
 import { FUEL_TYPES } from '@scenic/core/profile/settings';
 import { KM_PER_MILE } from '@scenic/core/units';
 import { type ReactNode, useState } from 'react';
@@ -17,11 +23,7 @@ import { CURRENCIES } from './deviceSettings';
 import { fuelFormSchema, withFuelType } from './fuelForm';
 import { updateSettings, useSettings } from './settingsStore';
 
-const UNIT_SYMBOLS: Record<ConsumptionUnit, string> = {
-  litresPer100Km: 'L/100 km',
-  mpg: 'mpg',
-  kwhPer100Km: 'kWh/100 km',
-};
+const EXAMPLES: Record<ConsumptionUnit, number> = { litresPer100Km: 7.5, mpg: 40, kwhPer100Km: 17.5 };
 
 /** Fuel type, consumption, price and currency, with what they come to. */
 export function FuelFields(): ReactNode {
@@ -84,9 +86,9 @@ function FuelFigures({ unit }: { unit: ConsumptionUnit }) {
           control={control}
           name="consumption"
           label={t('settings.consumption.label')}
-          unit={UNIT_SYMBOLS[unit]}
+          unit={CONSUMPTION_SYMBOLS[unit]}
           errorText={t('settings.consumption.error', {
-            example: format.number({ litresPer100Km: 7.5, mpg: 40, kwhPer100Km: 17.5 }[unit], 1),
+            example: format.number(EXAMPLES[unit], 1),
           })}
           inputMode="decimal"
           selectTextOnFocus

@@ -1,0 +1,7 @@
+import { setStringAsync } from 'expo-clipboard';
+
+/** Many browsers have no share sheet, and all have a clipboard. */
+export async function shareLink(_title: string, url: string): Promise<'shared' | 'copied'> {
+  if (!(await setStringAsync(url))) throw new Error('The browser refused the clipboard');
+  return 'copied';
+}

@@ -1,0 +1,1 @@
+export { ProfilePlot as Plot } from './ProfilePlot';

@@ -1,0 +1,5 @@
+export interface DateTimeInputProps {
+  label: string;
+  value: Date;
+  onChange: (value: Date) => void;
+}
