@@ -1,8 +1,12 @@
+import { mapsContract } from '../maps/contract';
 import { routesContract } from '../routes/contract';
 import { routingContract } from '../routing/contract';
+import { healthContract } from './health';
 
 /** The whole JSON API. The server implements it, and every client is made from it. */
 export const contract = {
+  health: healthContract,
+  maps: mapsContract,
   routing: routingContract,
   routes: routesContract,
 };

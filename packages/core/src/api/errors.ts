@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   INTERNAL_SERVER_ERROR: 500,
   MAIL_UNAVAILABLE: 503,
   ROUTING_UNAVAILABLE: 503,
+  DATABASE_UNAVAILABLE: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

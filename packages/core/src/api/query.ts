@@ -10,7 +10,7 @@ export const queryNumber = <Schema extends v.GenericSchema<number>>(schema: Sche
   );
 
 /** A list in a query string, by commas or by repeating the name. */
-export const queryList = <Item extends v.GenericSchema<string>>(item: Item) =>
+export const queryList = <Item extends v.GenericSchema<string, unknown>>(item: Item) =>
   v.pipe(
     v.union([v.string(), v.array(v.string())]),
     v.transform((value): string[] =>

@@ -1,0 +1,15 @@
+import { mapsMigration } from '../maps/tables';
+import type { Migration } from './schema';
+
+const extensions: Migration = {
+  name: '001-extensions',
+  sql: `
+    create extension if not exists postgis;
+    create extension if not exists pg_trgm;
+    create extension if not exists btree_gin;
+    create extension if not exists btree_gist;
+    create extension if not exists fuzzystrmatch;`,
+};
+
+/** A static list, so that it can be bundled. A released migration never changes: add another. */
+export const MIGRATIONS: Migration[] = [extensions, mapsMigration];

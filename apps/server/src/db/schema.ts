@@ -1,0 +1,14 @@
+import type { Kysely } from 'kysely';
+import type { MapTables } from '../maps/tables';
+
+/** Every feature's tables. Names are camelCase here and snake_case in SQL. */
+export type Database = MapTables;
+
+/** A transaction is a `Db` too. Inside one, use nothing else: the embedded database runs one at a time. */
+export type Db = Kysely<Database>;
+
+export interface Migration {
+  /** Migrations run in the order of their names. */
+  name: string;
+  sql: string;
+}

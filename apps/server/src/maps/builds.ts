@@ -1,0 +1,29 @@
+import path from 'node:path';
+import type { Bounds } from '@scenic/core/geo/latLng';
+import type { Db } from '../db/schema';
+import type { MapSource } from './mapSource';
+
+/** What one import made. Nothing in it ever changes. */
+export interface MapBuild {
+  id: number;
+  key: string;
+  format: string;
+  folder: string;
+  bounds: Bounds;
+  sources: MapSource[];
+}
+
+export const mapsFolder = (dataDir: string, ...parts: string[]): string => path.join(dataDir, 'maps', ...parts);
+
+export const buildFolder = (dataDir: string, key: string): string => mapsFolder(dataDir, 'builds', key);
+
+export async function selectActiveBuild(db: Db, dataDir: string): Promise<MapBuild | undefined> {
+  const row = await db
+    .selectFrom('activeMap')
+    .innerJoin('mapBuilds', 'mapBuilds.id', 'activeMap.buildId')
+    .select(['id', 'key', 'format', 'bounds', 'sources'])
+    .executeTakeFirst();
+  return row && { ...row, bounds: row.bounds!, folder: buildFolder(dataDir, row.key) };
+}
+
+export const isStarter = (sources: MapSource[]): boolean => sources.some(({ origin }) => origin.type === 'starter');

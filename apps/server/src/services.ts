@@ -1,0 +1,21 @@
+import { createRateLimits, type RateLimits } from './http/rateLimits';
+import type { Installation } from './installation';
+import { followActiveMap, type LiveMap } from './maps/liveMap';
+
+/** What lives as long as the server does. Handlers find it in their context. */
+export interface Services extends Omit<Installation, 'close'> {
+  limits: RateLimits;
+  map: LiveMap;
+}
+
+/** `onClose` takes what must be stopped with the server; the last given is stopped first. */
+export async function startServices(
+  installation: Installation,
+  onClose: (stop: () => Promise<unknown>) => void,
+): Promise<Services> {
+  const { db, pool, settings, log } = installation;
+  const limits = createRateLimits(settings);
+  const map = await followActiveMap(installation);
+  onClose(map.close);
+  return { db, pool, settings, log, limits, map };
+}
