@@ -1,3 +1,5 @@
+import discover from '../discover/strings';
+import planner from '../planner/strings';
 import route from '../route/strings';
 import settings from '../settings/strings';
 import common from './strings';
@@ -5,6 +7,8 @@ import common from './strings';
 /** Each feature keeps its strings in its own `strings` folder. Its name here is the first part of its keys. */
 export const FEATURE_STRINGS = {
   common,
+  discover,
+  planner,
   route,
   settings,
 };

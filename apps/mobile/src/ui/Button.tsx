@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 import { makeStyles, useTheme } from '../theme/theme';
 import { floatingShadow, radius, size, space } from '../theme/tokens';
 import { type Glyph, Icon } from './Icon';
@@ -16,6 +16,8 @@ export interface ButtonProps {
   icon?: Glyph;
   /** Glove-sized, for use while driving. */
   large?: boolean;
+  /** Takes the room that is left in a `ButtonRow`. */
+  fill?: boolean;
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -27,6 +29,7 @@ export function Button({
   kind = 'secondary',
   icon,
   large,
+  fill,
   busy,
   disabled,
   style,
@@ -41,7 +44,7 @@ export function Button({
       disabled={disabled || busy}
       feedback={kind === 'primary' ? 'dim' : 'wash'}
       onPress={() => onPress()}
-      style={[styles.button, styles[kind], large && styles.large, style]}
+      style={[styles.button, styles[kind], large && styles.large, fill && styles.fill, style]}
     >
       {busy ? (
         <ActivityIndicator color={colors[color]} />
@@ -53,6 +56,10 @@ export function Button({
       </Text>
     </Touchable>
   );
+}
+
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().row}>{children}</View>;
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -72,4 +79,6 @@ const useStyles = makeStyles((colors) => ({
   link: { minHeight: size.target, paddingHorizontal: space.sm },
   large: { minHeight: size.driveTarget },
   label: { flexShrink: 1 },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', gap: space.sm },
 }));

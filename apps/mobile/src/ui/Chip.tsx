@@ -17,16 +17,19 @@ interface ChipProps {
   icon?: Glyph;
   /** It opens a choice, instead of being one. */
   opens?: boolean;
+  /** It does something, instead of being a choice. */
+  acts?: boolean;
 }
 
-export function Chip({ label, onPress, selected = false, icon, opens }: ChipProps): ReactNode {
+export function Chip({ label, onPress, selected = false, icon, opens, acts }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = selected ? 'paper' : 'ink';
   const glyph = icon ?? (selected && !opens ? Check : undefined);
+  const isChoice = !opens && !acts;
   return (
     <Touchable
-      role={opens ? 'button' : 'checkbox'}
-      aria-checked={opens ? undefined : selected}
+      role={isChoice ? 'checkbox' : 'button'}
+      aria-checked={isChoice ? selected : undefined}
       aria-label={label}
       feedback="dim"
       onPress={() => onPress()}

@@ -75,7 +75,7 @@ export function MapSheetLayout({
           >
             <View
               {...(!isWide && dragProps)}
-              style={styles.header}
+
               onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
             >
               {!isWide && (
@@ -122,7 +122,7 @@ function useSheetHeight(heights: StopHeights, stop: SheetStop, onStopChange: (st
       setReleases((count) => count + 1);
     },
   });
-  return { height, dragProps: { ...dragProps, onStartShouldSetResponder: () => true } };
+  return { height, dragProps };
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -146,7 +146,6 @@ const useStyles = makeStyles((colors) => ({
     ...floatingShadow,
   },
   column: { width: size.column, borderRightWidth: 1, borderColor: colors.rule, backgroundColor: colors.sheet },
-  header: { userSelect: 'none' },
   grip: { height: space.xl, alignItems: 'center', justifyContent: 'center' },
   gripBar: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.outline },
   body: { flex: 1, overflow: 'hidden' },

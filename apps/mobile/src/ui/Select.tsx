@@ -30,24 +30,36 @@ export function Select<Value extends string>({ label, options, value, onChange }
         <Icon icon={ChevronDown} color="inkSoft" size={18} />
       </Touchable>
       {isOpen && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={label}>
-            {options.map((option) => (
-              <ListRow
-                key={option.value}
-                title={option.label}
-                icon={option.icon}
-                checked={option.value === value}
-                onPress={() => {
-                  setOpen(false);
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </View>
-        </Sheet>
+        <ChoiceSheet label={label} options={options} value={value} onChange={onChange} onClose={() => setOpen(false)} />
       )}
     </Field>
+  );
+}
+
+export function ChoiceSheet<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: SelectProps<Value> & { onClose: () => void }): ReactNode {
+  return (
+    <Sheet title={label} onClose={onClose}>
+      <View role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <ListRow
+            key={option.value}
+            title={option.label}
+            icon={option.icon}
+            checked={option.value === value}
+            onPress={() => {
+              onClose();
+              onChange(option.value);
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
   );
 }
 

@@ -1,0 +1,103 @@
+import { DIFFICULTIES, ROAD_TYPES } from '@scenic/core/routing/options';
+import { useQuery } from '@tanstack/react-query';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queries } from '../api/client';
+import { useFormat } from '../i18n/i18n';
+import { Button, ButtonRow } from '../ui/Button';
+import { Chip, ChipGroup, ChipRow } from '../ui/Chip';
+import { FailureNotice } from '../ui/Notice';
+import type { Option } from '../ui/option';
+import { Sheet } from '../ui/Sheet';
+import { ListSkeleton } from '../ui/Skeleton';
+import type { RouteFilters } from './filters';
+
+interface FilterChipsProps {
+  filters: RouteFilters;
+  onChange: (changes: Partial<RouteFilters>) => void;
+  onNearMe: () => void;
+}
+
+export function FilterChips({ filters, onChange, onNearMe }: FilterChipsProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const countries = useQuery(queries.routes.countries.queryOptions());
+  const countryOptions = (countries.data?.countries ?? [])
+    .map((value) => ({ value, label: format.country(value) }))
+    .sort((a, b) => a.label.localeCompare(b.label, i18n.language));
+
+  return (
+    <ChipRow>
+      {filters.area && <Chip selected icon={X} label={t('discover.inView')} onPress={() => onChange({ area: null })} />}
+      <FilterChip
+        title={t('discover.country')}
+        options={countryOptions}
+        values={filters.country}
+        onChange={(country) => onChange({ country })}
+      >
+        {!countries.data &&
+          (countries.error ? (
+            <FailureNotice error={countries.error} onRetry={countries.refetch} />
+          ) : (
+            <ListSkeleton rows={2} />
+          ))}
+      </FilterChip>
+      <FilterChip
+        title={t('discover.difficulty')}
+        options={DIFFICULTIES.map((value) => ({ value, label: t(`common.difficulty.${value}`) }))}
+        values={filters.difficulty}
+        onChange={(difficulty) => onChange({ difficulty })}
+      />
+      <FilterChip
+        title={t('discover.roadType')}
+        options={ROAD_TYPES.map((value) => ({ value, label: t(`common.roadType.${value}`) }))}
+        values={filters.roadType}
+        onChange={(roadType) => onChange({ roadType })}
+      />
+      <Chip
+        icon={LocateFixed}
+        label={t('discover.nearMe')}
+        selected={filters.near !== null}
+        onPress={filters.near ? () => onChange({ near: null }) : onNearMe}
+      />
+    </ChipRow>
+  );
+}
+
+interface FilterChipProps<Value> {
+  title: string;
+  options: Option<Value>[];
+  values: Value[];
+  onChange: (values: Value[]) => void;
+  /** Shown in the sheet while the options are missing. */
+  children?: ReactNode;
+}
+
+function FilterChip<Value extends string>({ title, children, ...group }: FilterChipProps<Value>) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const [first, ...more] = group.options.filter(({ value }) => group.values.includes(value));
+  const summary = more.length > 0 ? `${first.label} +${more.length}` : first?.label;
+  return (
+    <>
+      <Chip opens label={summary ?? title} selected={first !== undefined} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet
+          title={title}
+          onClose={close}
+          footer={
+            <ButtonRow>
+              <Button label={t('common.clear')} disabled={!first} onPress={() => group.onChange([])} />
+              <Button kind="primary" label={t('discover.showRoutes')} onPress={close} fill />
+            </ButtonRow>
+          }
+        >
+          {children || <ChipGroup {...group} />}
+        </Sheet>
+      )}
+    </>
+  );
+}
