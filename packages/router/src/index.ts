@@ -1,3 +1,4 @@
+export * from './describe/describe';
 export * from './directions/fastest';
 export * from './graph/access';
 export * from './graph/attributes';

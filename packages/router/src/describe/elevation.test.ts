@@ -6,7 +6,7 @@ import { cleanElevation } from './elevation';
 
 function profileOf(lengthM: number, groundAt: (atM: number) => number, offGround: Span[] = []) {
   const pointAtM = Float64Array.from({ length: lengthM / 100 + 1 }, (_, i) => i * 100);
-  return cleanElevation({ pointAtM, pointHeightM: Float32Array.from(pointAtM, groundAt), offGround });
+  return cleanElevation({ pointAtM, pointHeightM: Float32Array.from(pointAtM, groundAt), offGround, gaps: [] });
 }
 
 const ridge = (atM: number) => 2000 + Math.max(0, 400 - Math.abs(atM - 2500) / 3.75);

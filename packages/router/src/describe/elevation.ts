@@ -15,6 +15,8 @@ export interface RawProfile {
   readonly pointHeightM: Float32Array;
   /** Tunnels, bridges and ferries, in order: where the road is not on the ground. */
   readonly offGround: readonly Span[];
+  /** Jumps in an imported track, which are not climbed. */
+  readonly gaps: readonly Span[];
 }
 
 /** Samples the ground, running straight across structures and short voids, and level out to the line's ends. */
@@ -105,6 +107,9 @@ export function cleanElevation(profile: RawProfile): (number | null)[] {
   if (profile.offGround.length > 0 && heights.every(Number.isNaN)) {
     // A line that is all tunnel has only its ends to go by, and the lower is nearer the road.
     heights.fill(Math.min(profile.pointHeightM[0], profile.pointHeightM[profile.pointHeightM.length - 1]));
+  }
+  for (const { fromM, toM } of profile.gaps) {
+    heights.fill(NaN, Math.ceil(fromM / ELEVATION_STEP_M), Math.ceil(toM / ELEVATION_STEP_M));
   }
   forEachKnownRun(heights, smooth);
   for (const span of profile.offGround) straighten(heights, span);

@@ -1,0 +1,15 @@
+import type { LatLng } from '@scenic/core/geo/latLng';
+import { bearingDeg, distanceM, turnDeg } from '@scenic/core/geo/measure';
+import { type Trace, tracePoint } from './trace';
+
+/** Any nearer to the middle of the road, a place is on it. */
+const BESIDE_M = 4;
+
+/** On which side a place lies, seen along the line from one of its points. */
+export function sideOfLine(trace: Trace, point: number, place: LatLng): 'left' | 'right' | undefined {
+  const first = Math.max(0, Math.min(point, trace.latE6.length - 2));
+  const from = tracePoint(trace, first);
+  const offDeg = turnDeg(bearingDeg(from, tracePoint(trace, first + 1)), bearingDeg(from, place));
+  const rightM = distanceM(from, place) * Math.sin((offDeg * Math.PI) / 180);
+  return Math.abs(rightM) < BESIDE_M ? undefined : rightM > 0 ? 'right' : 'left';
+}

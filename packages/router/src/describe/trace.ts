@@ -1,0 +1,149 @@
+import type { LatLng } from '@scenic/core/geo/latLng';
+import { haversineM, M_PER_DEG_LAT, RAD_PER_DEG } from '@scenic/core/geo/measure';
+import { isBackward, segmentOf } from '../graph/edges';
+import { NO_HEIGHT, type RoadGraph } from '../graph/roadGraph';
+import { isRoad, type Piece, type RoadPiece } from './course';
+
+export const E6 = 1e6;
+const M_PER_E6 = M_PER_DEG_LAT / E6;
+/** Within a fiftieth of a degree, flat arithmetic is within a millimetre of the great circle. */
+const FLAT_WITHIN_E6 = 20_000;
+
+/** The line of a course, rounded as its polyline is, and measured as a client will measure that polyline. */
+export interface Trace {
+  readonly latE6: Int32Array;
+  readonly lngE6: Int32Array;
+  readonly pointAtM: Float64Array;
+  /** The ground; NaN where unknown. */
+  readonly pointHeightM: Float32Array;
+  /** Where each piece starts, and in a last row where the line ends. */
+  readonly piecePoint: Uint32Array;
+  readonly lengthM: number;
+}
+
+export const toE6 = (e7: number): number => Math.round(e7 / 10);
+
+export const pieceAtM = (trace: Trace, piece: number): number => trace.pointAtM[trace.piecePoint[piece]];
+
+export const tracePoint = ({ latE6, lngE6 }: Trace, point: number): LatLng => ({
+  lat: latE6[point] / E6,
+  lng: lngE6[point] / E6,
+});
+
+class Pen {
+  count = 0;
+  readonly latE6: Int32Array;
+  readonly lngE6: Int32Array;
+  readonly heightM: Float32Array;
+
+  constructor(
+    private readonly graph: RoadGraph,
+    capacity: number,
+  ) {
+    const buffer = new ArrayBuffer(12 * capacity);
+    this.latE6 = new Int32Array(buffer, 0, capacity);
+    this.lngE6 = new Int32Array(buffer, 4 * capacity, capacity);
+    this.heightM = new Float32Array(buffer, 8 * capacity, capacity);
+  }
+
+  add(latE6: number, lngE6: number, heightM: number): void {
+    const at = this.count;
+    if (at > 0 && this.latE6[at - 1] === latE6 && this.lngE6[at - 1] === lngE6) return;
+    this.latE6[at] = latE6;
+    this.lngE6[at] = lngE6;
+    this.heightM[at] = heightM;
+    this.count++;
+  }
+
+  addRoad({ edge, startM, endM }: RoadPiece, withStart: boolean): void {
+    const { segmentFirstPoint, segmentLengthM, pointAlongM, pointLatE7, pointLngE7 } = this.graph;
+    const segment = segmentOf(edge);
+    const lengthM = segmentLengthM[segment];
+    const step = isBackward(edge) ? -1 : 1;
+    const originM = isBackward(edge) ? lengthM : 0;
+    const first = isBackward(edge) ? segmentFirstPoint[segment + 1] - 1 : segmentFirstPoint[segment];
+    const last = isBackward(edge) ? segmentFirstPoint[segment] : segmentFirstPoint[segment + 1] - 1;
+
+    let point = first + step;
+    while (point !== last && step * (pointAlongM[point] - originM) <= startM) point += step;
+    if (withStart) this.addBetween(point - step, point, originM + step * startM);
+    for (; point !== last && step * (pointAlongM[point] - originM) <= endM; point += step) {
+      this.add(toE6(pointLatE7[point]), toE6(pointLngE7[point]), this.groundAt(point));
+    }
+    if (endM >= lengthM) this.add(toE6(pointLatE7[last]), toE6(pointLngE7[last]), this.groundAt(last));
+    else this.addBetween(point - step, point, originM + step * endM);
+  }
+
+  private groundAt(point: number): number {
+    const heightM = this.graph.pointHeightM[point];
+    return heightM === NO_HEIGHT ? NaN : heightM;
+  }
+
+  private addBetween(a: number, b: number, alongM: number): void {
+    const { pointAlongM, pointLatE7, pointLngE7 } = this.graph;
+    const share = Math.min(1, Math.max(0, (alongM - pointAlongM[a]) / (pointAlongM[b] - pointAlongM[a]) || 0));
+    const mix = (from: number, to: number) => from + (to - from) * share;
+    const heightM = mix(this.groundAt(a), this.groundAt(b));
+    this.add(toE6(mix(pointLatE7[a], pointLatE7[b])), toE6(mix(pointLngE7[a], pointLngE7[b])), heightM);
+  }
+}
+
+/** Agrees with `measureLine`, without its three sines for each point. */
+function measure(latE6: Int32Array, lngE6: Int32Array): Float64Array {
+  const pointAtM = new Float64Array(latE6.length);
+  const radPerE6 = RAD_PER_DEG / E6;
+  let anchorE6 = Infinity;
+  let cos = 0;
+  let sin = 0;
+  for (let i = 1; i < latE6.length; i++) {
+    const north = latE6[i] - latE6[i - 1];
+    const east = lngE6[i] - lngE6[i - 1];
+    if (Math.abs(north) + Math.abs(east) > FLAT_WITHIN_E6) {
+      pointAtM[i] = pointAtM[i - 1] + haversineM(latE6[i - 1] / E6, lngE6[i - 1] / E6, latE6[i] / E6, lngE6[i] / E6);
+      continue;
+    }
+    const middleE6 = latE6[i] - north / 2;
+    if (Math.abs(middleE6 - anchorE6) > FLAT_WITHIN_E6) {
+      anchorE6 = middleE6;
+      cos = Math.cos(anchorE6 * radPerE6);
+      sin = Math.sin(anchorE6 * radPerE6);
+    }
+    const across = east * (cos - sin * (middleE6 - anchorE6) * radPerE6);
+    pointAtM[i] = pointAtM[i - 1] + M_PER_E6 * Math.sqrt(north * north + across * across);
+  }
+  return pointAtM;
+}
+
+export function tracePieces(graph: RoadGraph, pieces: readonly Piece[]): Trace {
+  let capacity = 2;
+  for (const piece of pieces) {
+    const segment = segmentOf(piece.edge);
+    capacity += isRoad(piece)
+      ? graph.segmentFirstPoint[segment + 1] - graph.segmentFirstPoint[segment]
+      : piece.points.length;
+  }
+  const pen = new Pen(graph, capacity);
+  const piecePoint = new Uint32Array(pieces.length + 1);
+  for (let i = 0; i < pieces.length; i++) {
+    const piece = pieces[i];
+    if (isRoad(piece)) pen.addRoad(piece, i === 0 || !isRoad(pieces[i - 1]));
+    else
+      for (const { lat, lng, heightM = NaN } of piece.points)
+        pen.add(Math.round(lat * E6), Math.round(lng * E6), heightM);
+    piecePoint[i + 1] = pen.count - 1;
+  }
+  // A route that goes nowhere is still a line of two points.
+  if (pen.count === 1) for (const column of [pen.latE6, pen.lngE6, pen.heightM]) column[1] = column[0];
+  const count = Math.max(2, pen.count);
+  const latE6 = pen.latE6.subarray(0, count);
+  const lngE6 = pen.lngE6.subarray(0, count);
+  const pointAtM = measure(latE6, lngE6);
+  return {
+    latE6,
+    lngE6,
+    pointAtM,
+    pointHeightM: pen.heightM.subarray(0, count),
+    piecePoint,
+    lengthM: pointAtM[count - 1],
+  };
+}
