@@ -1,3 +1,5 @@
+import { type CodeSender, createCodeSender } from './accounts/codeSender';
+import { type Keys, loadKeys } from './accounts/keys';
 import { createRateLimits, type RateLimits } from './http/rateLimits';
 import type { Installation } from './installation';
 import { followActiveMap, type LiveMap } from './maps/liveMap';
@@ -5,6 +7,8 @@ import { followActiveMap, type LiveMap } from './maps/liveMap';
 /** What lives as long as the server does. Handlers find it in their context. */
 export interface Services extends Omit<Installation, 'close'> {
   limits: RateLimits;
+  keys: Keys;
+  codeSender: CodeSender;
   map: LiveMap;
 }
 
@@ -15,7 +19,9 @@ export async function startServices(
 ): Promise<Services> {
   const { db, pool, settings, log } = installation;
   const limits = createRateLimits(settings);
+  const keys = await loadKeys(db, settings.SCENIC_SECRET);
+  const codeSender = createCodeSender(settings, log);
   const map = await followActiveMap(installation);
   onClose(map.close);
-  return { db, pool, settings, log, limits, map };
+  return { db, pool, settings, log, limits, keys, codeSender, map };
 }

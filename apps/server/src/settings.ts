@@ -29,6 +29,9 @@ const count = (min: number, fallback: number) =>
 const EnvironmentSchema = v.object({
   DATABASE_URL: v.optional(address('postgres', 'postgresql')),
   SMTP_URL: v.optional(address('smtp', 'smtps')),
+  SCENIC_MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'Expected an address')), 'Scenic <scenic@localhost>'),
+  SCENIC_SECRET: v.optional(v.pipe(v.string(), v.minLength(32, 'Expected 32 characters or more'))),
+  SCENIC_CRASH_URL: v.optional(address('https', 'http')),
   SCENIC_RATE_LIMITS: v.optional(v.pipe(v.string(), v.toLowerCase(), v.picklist(['on', 'off'])), 'on'),
   SCENIC_LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
   SCENIC_WEB_DIR: v.optional(v.string(), packagePath('dist/web')),

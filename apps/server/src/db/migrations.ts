@@ -1,3 +1,5 @@
+import { accountsMigration } from '../accounts/tables';
+import { flagsMigration } from '../flags/tables';
 import { mapsMigration } from '../maps/tables';
 import type { Migration } from './schema';
 
@@ -12,4 +14,4 @@ const extensions: Migration = {
 };
 
 /** A static list, so that it can be bundled. A released migration never changes: add another. */
-export const MIGRATIONS: Migration[] = [extensions, mapsMigration];
+export const MIGRATIONS: Migration[] = [extensions, mapsMigration, accountsMigration, flagsMigration];

@@ -1,5 +1,5 @@
 import { StandardBracketNotationSerializer } from '@orpc/openapi-client/standard';
-import { type AnyProcedure, type AnyRouter, call, traverseContractProcedures } from '@orpc/server';
+import { type AnyProcedure, type AnyRouter, call, isProcedure } from '@orpc/server';
 import { Refusal } from '@scenic/core/api/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
@@ -7,6 +7,9 @@ import type { RequestContext } from './context';
 import { guestKey } from './rateLimits';
 
 const bracketNotation = new StandardBracketNotationSerializer({ maxBracketNotationArrayIndex: 99 });
+
+const proceduresOf = (router: AnyRouter): AnyProcedure[] =>
+  isProcedure(router) ? [router] : Object.values(router).flatMap((part) => proceduresOf(part as AnyRouter));
 
 /** The path's parameters with the query of a GET, or with the body of anything else. */
 function inputOf({ method, url, params, body = {} }: FastifyRequest): unknown {
@@ -25,7 +28,7 @@ function inputOf({ method, url, params, body = {} }: FastifyRequest): unknown {
  * that Fastify's plugins set, and they walk every reply once more before it is written.
  */
 export function addProcedures(app: FastifyInstance, router: AnyRouter, services: Services): void {
-  traverseContractProcedures({ router, path: [] }, ({ contract: procedure }) => {
+  for (const procedure of proceduresOf(router)) {
     const { method = 'POST', path, successStatus = 200 } = procedure['~orpc'].route;
     app.route({
       method,
@@ -35,9 +38,9 @@ export function addProcedures(app: FastifyInstance, router: AnyRouter, services:
       async handler(request, reply) {
         const context: RequestContext = { ...services, request, reply, guest: guestKey(request.ip) };
         reply.code(successStatus).header('cache-control', 'no-store');
-        const output: unknown = await call(procedure as AnyProcedure, inputOf(request), { context });
+        const output: unknown = await call(procedure, inputOf(request), { context });
         return reply.send(output);
       },
     });
-  });
+  }
 }

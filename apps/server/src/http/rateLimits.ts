@@ -18,6 +18,11 @@ export interface RateLimits {
   spend(limit: RateLimit, key: string, points?: number): Promise<void>;
 }
 
+export function tooManyRequests(waitMs: number): Refusal {
+  const retryAfterS = Math.ceil(waitMs / 1000);
+  return new Refusal('TOO_MANY_REQUESTS', `Too many requests. Try again in ${retryAfterS} s.`, { retryAfterS });
+}
+
 /** Counts in this process's memory, to protect its capacity. Limits on guessing belong in the database. */
 export function createRateLimits(settings: Settings): RateLimits {
   const limiters = new Map<RateLimit, RateLimiterMemory>();
@@ -30,8 +35,7 @@ export function createRateLimits(settings: Settings): RateLimits {
         await limiter.consume(key, points);
       } catch (outcome) {
         if (!(outcome instanceof RateLimiterRes)) throw outcome;
-        const retryAfterS = Math.ceil(outcome.msBeforeNext / 1000);
-        throw new Refusal('TOO_MANY_REQUESTS', `Too many requests. Try again in ${retryAfterS} s.`, { retryAfterS });
+        throw tooManyRequests(outcome.msBeforeNext);
       }
     },
   };

@@ -1,3 +1,6 @@
+import { authContract, profileContract } from '../accounts/contract';
+import { crashesContract } from '../crashes/contract';
+import { flagsContract } from '../flags/contract';
 import { mapsContract } from '../maps/contract';
 import { routesContract } from '../routes/contract';
 import { routingContract } from '../routing/contract';
@@ -6,6 +9,10 @@ import { healthContract } from './health';
 /** The whole JSON API. The server implements it, and every client is made from it. */
 export const contract = {
   health: healthContract,
+  auth: authContract,
+  profile: profileContract,
+  flags: flagsContract,
+  crashes: crashesContract,
   maps: mapsContract,
   routing: routingContract,
   routes: routesContract,

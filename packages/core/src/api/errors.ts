@@ -15,6 +15,7 @@ export const ERROR_STATUS = {
   MAIL_UNAVAILABLE: 503,
   ROUTING_UNAVAILABLE: 503,
   DATABASE_UNAVAILABLE: 503,
+  DOWNLOAD_FAILED: 502,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

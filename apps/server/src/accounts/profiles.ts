@@ -1,0 +1,53 @@
+import { randomInt } from 'node:crypto';
+import { Refusal } from '@scenic/core/api/errors';
+import type { Profile, ProfileChange } from '@scenic/core/profile/profile';
+import { DEFAULT_SETTINGS } from '@scenic/core/profile/settings';
+import type { Selectable } from 'kysely';
+import type { Db } from '../db/schema';
+import { checkHome } from './regions';
+import type { AccountTables } from './tables';
+
+const toProfile = (user: Selectable<AccountTables['users']>): Profile => ({
+  ...user,
+  createdAt: user.createdAt.toISOString(),
+});
+
+const deleted = (): Refusal => new Refusal('UNAUTHORIZED', 'This account has been deleted');
+
+const selectUser = (db: Db, userId: string) => db.selectFrom('users').selectAll().where('id', '=', userId);
+
+export async function findOrCreateProfile(db: Db, email: string): Promise<Profile> {
+  const user = await db
+    .insertInto('users')
+    // Others see the name, so it must give nothing of the address away.
+    .values({ ...DEFAULT_SETTINGS, email, displayName: `Driver ${randomInt(1000, 10_000)}` })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return toProfile(user);
+}
+
+export async function readProfile(db: Db, userId: string): Promise<Profile> {
+  return toProfile(await selectUser(db, userId).executeTakeFirstOrThrow(deleted));
+}
+
+export function updateProfile(db: Db, userId: string, change: ProfileChange): Promise<Profile> {
+  return db.transaction().execute(async (transaction) => {
+    const before = await selectUser(transaction, userId).forNoKeyUpdate().executeTakeFirstOrThrow(deleted);
+    const { country = before.country ?? change.region?.slice(0, 2) ?? null } = change;
+    const { region = country === before.country ? before.region : null } = change;
+    checkHome(country, region);
+    const after = await transaction
+      .updateTable('users')
+      .set({ ...change, country, region, roadPrefs: change.roadPrefs && [...new Set(change.roadPrefs)] })
+      .where('id', '=', userId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return toProfile(after);
+  });
+}
+
+/** Everything that a user owns refers to their row with `on delete cascade`. */
+export async function deleteAccount(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+}
