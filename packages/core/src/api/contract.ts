@@ -2,6 +2,7 @@ import { authContract, profileContract } from '../accounts/contract';
 import { crashesContract } from '../crashes/contract';
 import { flagsContract } from '../flags/contract';
 import { mapsContract } from '../maps/contract';
+import { placesContract, venuesContract } from '../places/contract';
 import { routesContract } from '../routes/contract';
 import { routingContract } from '../routing/contract';
 import { healthContract } from './health';
@@ -16,6 +17,8 @@ export const contract = {
   maps: mapsContract,
   routing: routingContract,
   routes: routesContract,
+  places: placesContract,
+  venues: venuesContract,
 };
 
 export type Contract = typeof contract;
