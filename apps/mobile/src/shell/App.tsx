@@ -1,8 +1,7 @@
-import { loadAsync } from 'expo-font';
 import { type ReactNode, useEffect, useState } from 'react';
 import { i18n } from '../i18n/i18n';
 import { keptStoresLoaded, onKeepFailed } from '../storage/keptStore';
-import { FONT_FILES } from '../theme/fonts';
+import { loadFonts } from '../theme/fonts';
 import { toast } from '../ui/toast';
 import { Providers } from './Providers';
 import { RootNavigator } from './RootNavigator';
@@ -12,7 +11,7 @@ export function App(): ReactNode {
 
   useEffect(() => {
     // A font that fails to load leaves the system's own, which is no reason not to start.
-    void Promise.allSettled([loadAsync(FONT_FILES), keptStoresLoaded()]).then(() => setReady(true));
+    void Promise.allSettled([loadFonts(), keptStoresLoaded()]).then(() => setReady(true));
     return onKeepFailed(() => toast(i18n.t('common.keepFailed')));
   }, []);
 

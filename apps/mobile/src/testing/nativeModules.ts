@@ -1,4 +1,5 @@
 // Stand-ins for the native modules that Jest cannot load.
+/* eslint-disable @typescript-eslint/no-require-imports -- Jest hoists these factories above any import */
 import { jest } from '@jest/globals';
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));

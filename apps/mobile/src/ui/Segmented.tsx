@@ -16,6 +16,8 @@ interface SegmentedProps<Value> {
   onChange: (value: Value) => void;
 }
 
+const inkOf = (isSelected: boolean) => (isSelected ? 'paper' : 'ink');
+
 /** One of two to four choices. */
 export function Segmented<Value extends string>({
   label,
@@ -30,7 +32,7 @@ export function Segmented<Value extends string>({
       <View role="radiogroup" aria-label={label} style={styles.group}>
         {options.map((option, index) => {
           const isSelected = option.value === value;
-          const color = isSelected ? 'paper' : 'ink';
+          const color = inkOf(isSelected);
           return (
             <Touchable
               key={option.value}
