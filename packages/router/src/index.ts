@@ -19,3 +19,4 @@ export * from './search/profiles';
 export * from './search/query';
 export * from './search/segmentIndex';
 export * from './search/snap';
+export * from './router';

@@ -1,6 +1,8 @@
 import { Refusal } from '@scenic/core/api/errors';
 import type { Notice, Waypoint } from '@scenic/core/routing/directions';
 import type { RoutingOptions } from '@scenic/core/routing/options';
+import { SegmentFlag } from '../graph/attributes';
+import { type Closure, closuresOn } from '../rules/closures';
 import { Trip } from '../rules/trip';
 import type { Path } from '../search/path';
 import type { Pathfinder } from '../search/pathfinder';
@@ -18,14 +20,54 @@ export interface Plan {
   readonly notices: readonly Notice[];
 }
 
+/** How much further from a waypoint the road may be when the nearest one leads nowhere. */
+const WALK_M = 400;
+
+/** Moves each point that lies on an island or a closed road to an open road close by, if there is one. */
+function ontoOpenRoads(finder: Pathfinder, trip: Trip, waypoints: readonly Waypoint[], points: readonly RoadPoint[]) {
+  const isWanted = (segment: number) =>
+    !(finder.graph.segmentFlags[segment] & SegmentFlag.island) &&
+    Math.min(trip.runningFactor(2 * segment, 0), trip.runningFactor(2 * segment + 1, 0)) < Infinity;
+  return points.map((point, i) => {
+    const open = isWanted(point.segment) ? null : finder.snap(waypoints[i], { vehicle: trip.vehicle, isWanted });
+    return open && open.offM < point.offM + WALK_M ? open : point;
+  });
+}
+
+/** The closures on the route that would be the fastest without them. Most trips meet none, and need no search. */
+function closuresInTheWay(finder: Pathfinder, trip: Trip, points: readonly RoadPoint[]): Closure[] {
+  if (!trip.hasMetClosure) return [];
+  const path = finder.findPath({ trip: trip.onBestDay(), profile: 'fastest', points });
+  return 'legs' in path ? closuresOn(trip, path) : [];
+}
+
+function noRoute(waypoints: readonly Waypoint[], waypoint: number, closure: Closure | undefined): Refusal {
+  const [from, to] = [waypoint - 1, waypoint].map((index) => waypointLabel(waypoints, index));
+  const until = closure?.until ? `until ${closure.until.replace('T', ' ').replace(' 00:00', '')}` : 'at that time';
+  const why = closure ? `: ${closure.road ?? 'the road'} is usually closed ${until}` : '';
+  return new Refusal('NO_ROUTE', `No open road leads from ${from} to ${to}${why}.`, { waypoint, closure });
+}
+
 /** The fastest route through the waypoints, or a refusal that names the one at fault. */
 export function planFastest(finder: Pathfinder, waypoints: readonly Waypoint[], options: RoutingOptions): Plan {
-  const points = snapWaypoints(finder, waypoints, options);
-  const trip = Trip.from(finder.graph, options, points[0].segment);
-  const path = finder.findPath({ trip, profile: 'fastest', points });
+  const nearest = snapWaypoints(finder, waypoints, options);
+  const trip = Trip.from(finder.graph, options, nearest[0].segment);
+  let points = nearest;
+  let path = finder.findPath({ trip, profile: 'fastest', points });
   if ('unreachable' in path) {
-    const [from, to] = [path.unreachable - 1, path.unreachable].map((index) => waypointLabel(waypoints, index));
-    throw new Refusal('NO_ROUTE', `No open road leads from ${from} to ${to}.`, { waypoint: path.unreachable });
+    points = ontoOpenRoads(finder, trip, waypoints, nearest);
+    if (points.some((point, i) => point !== nearest[i])) path = finder.findPath({ trip, profile: 'fastest', points });
   }
-  return { trip, waypoints, points, path, notices: [] };
+  if ('unreachable' in path) {
+    const failedLeg = points.slice(path.unreachable - 1, path.unreachable + 1);
+    throw noRoute(waypoints, path.unreachable, closuresInTheWay(finder, trip, failedLeg).at(0));
+  }
+
+  const inTheWay = closuresInTheWay(finder, trip, nearest);
+  // A road that is only open to residents at this hour may still lead to a stop.
+  const entered = inTheWay.length > 0 ? closuresOn(trip, path) : [];
+  const notices = inTheWay
+    .filter(({ road }) => !entered.some((closure) => closure.road === road))
+    .map((closure): Notice => ({ type: 'closureAvoided', ...closure }));
+  return { trip, waypoints, points, path, notices };
 }

@@ -33,6 +33,8 @@ export const SegmentFlag = {
   island: 1 << 10,
   /** A ferry or a car train. */
   ferry: 1 << 11,
+  /** On the way, or at either end. */
+  trafficLights: 1 << 12,
 } as const;
 
 export const NodeFlag = {

@@ -20,6 +20,8 @@ export const BANNED = -1;
 export class Trip {
   readonly vehicle: Vehicle;
   readonly avoid: readonly Avoidable[];
+  /** Whether the date or hour has yet counted against any edge or turn that was asked about. */
+  hasMetClosure = false;
   private readonly shift: number;
   private readonly accessMask: number;
   private readonly avoidedFlags: number;
@@ -56,14 +58,13 @@ export class Trip {
 
   roadAccess(edge: number, elapsedS: number): Access {
     const { edgeAccess, edgeSchedule } = this.graph;
-    return this.scheduled(edgeSchedule[edge], 'road', edge, elapsedS) ?? unpackAccess(edgeAccess[edge], this.shift);
+    return this.scheduled(edgeAccess[edge], edgeSchedule[edge], 'road', edge, elapsedS);
   }
 
   /** Of the barrier at the start of the edge, if there is one. */
   barrierAccess(edge: number, elapsedS: number): Access {
     const { edgeAccess, edgeSchedule } = this.graph;
-    const atBest = unpackAccess(edgeAccess[edge], this.shift + BARRIER_SHIFT);
-    return this.scheduled(edgeSchedule[edge], 'barrier', edge, elapsedS) ?? atBest;
+    return this.scheduled(edgeAccess[edge] >> BARRIER_SHIFT, edgeSchedule[edge], 'barrier', edge, elapsedS);
   }
 
   /** Multiplies the profile's cost of driving along the edge; Infinity where it is closed. */
@@ -92,9 +93,7 @@ export class Trip {
     let next = edge;
     for (let move = firstAtLeast(moveFromState, state); moveFromState[move] === state; move++) {
       if (moveEdge[move] !== edge) continue;
-      const access =
-        this.scheduled(moveSchedule[move], 'road', edge, elapsedS) ?? unpackAccess(moveAccess[move], this.shift);
-      if (access === Access.closed) return BANNED;
+      if (this.scheduled(moveAccess[move], moveSchedule[move], 'road', edge, elapsedS) === Access.closed) return BANNED;
       next = moveToState[move];
     }
     return next;
@@ -106,11 +105,14 @@ export class Trip {
     return toLocalMs(this.departMs + elapsedS * 1000, edgeZone(this.graph, edge).timeZone);
   }
 
-  private scheduled(schedule: number, part: keyof Schedule, edge: number, elapsedS: number): Access | undefined {
+  private scheduled(packed: number, schedule: number, part: keyof Schedule, edge: number, elapsedS: number): Access {
+    const atBest = unpackAccess(packed, this.shift);
     const timetable = schedule === 0 ? undefined : this.graph.schedules[schedule][part];
-    if (!timetable) return undefined;
-    const localMs = this.localMs(edge, elapsedS);
-    return localMs === null ? undefined : ruleAt(timetable[this.vehicle], localMs).access;
+    const localMs = timetable && this.localMs(edge, elapsedS);
+    if (!timetable || !localMs) return atBest;
+    const { access } = ruleAt(timetable[this.vehicle], localMs);
+    if (access > atBest) this.hasMetClosure = true;
+    return access;
   }
 }
 

@@ -14,7 +14,7 @@ export const MAX_SNAP_M = 5000;
 const RADII_M = [25, 120, 600, MAX_SNAP_M];
 
 /** How much nearer a road must be to win over an ordinary one. */
-const HANDICAP_M = { tunnel: 60, ferry: 60, lesser: 12, island: 400, acrossHeading: 30 };
+const HANDICAP_M = { tunnel: 60, ferry: 60, lesser: 12, island: 30, acrossHeading: 30 };
 /** A position this close was taken from the road itself, be it a tunnel or a track. */
 const ON_THE_ROAD_M = 1.5;
 const ALONG_HEADING_DEG = 50;
