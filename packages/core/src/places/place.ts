@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { CountryCodeSchema } from '../geo/country';
 import { LatLngSchema } from '../geo/latLng';
 import type { FuelType } from '../profile/settings';
+import type { Vehicle } from '../routing/options';
 
 export const POI_CATEGORIES = ['fuel', 'charger', 'cafe', 'restaurant', 'viewpoint', 'parking'] as const;
 export type PoiCategory = (typeof POI_CATEGORIES)[number];
@@ -24,6 +25,9 @@ export const PLACE_KINDS = [
   'coordinates',
 ] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+/** A stretch this long without fuel is worth a warning: about half of a small tank, or a car's reserve. */
+export const FUEL_GAP_M: Record<Vehicle, number> = { car: 100_000, motorcycle: 80_000 };
 
 export type RefuelCategory = 'fuel' | 'charger';
 export const refuelCategoryOf = (fuelType: FuelType): RefuelCategory => (fuelType === 'electric' ? 'charger' : 'fuel');
