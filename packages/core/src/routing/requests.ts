@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { HeadingDegSchema, LatLngSchema } from '../geo/latLng';
 import { PolylineSchema } from '../geo/polyline';
-import { DirectionsSchema, NoticeSchema, RoutedWaypointSchema, WaypointSchema } from './directions';
+import { DirectionsSchema, NoticeSchema, RoutedWaypointSchema, SpanSchema, WaypointSchema } from './directions';
 import { RoutingOptionsSchema } from './options';
 
 export const MAX_STOPS = 8;
 export const MAX_SHAPING_POINTS = 40;
+export const MAX_GAPS = 1000;
 export const DEFAULT_EXTRA_TIME_PCT = 30;
 export const MAX_EXTRA_TIME_PCT = 200;
 export const LOOP_LENGTH_KM = { min: 5, max: 600 } as const;
@@ -50,6 +51,8 @@ const plannedLine = {
   ...RoutingOptionsSchema.entries,
   polyline: PolylineSchema,
   waypoints: v.optional(v.pipe(v.array(RoutedWaypointSchema), v.maxLength(200))),
+  /** As in the line's directions, so that a jump in an imported track stays one. */
+  gaps: v.optional(v.pipe(v.array(SpanSchema), v.maxLength(MAX_GAPS))),
 };
 
 const Metres = v.pipe(v.number(), v.finite(), v.minValue(0));
@@ -67,6 +70,8 @@ export const RerouteRequestSchema = v.object({
   /** Where the driver found the planned road blocked. */
   blockedAtM: v.optional(Metres),
   addStop: v.optional(WaypointSchema),
+  /** Where a skipped stop lay, so that a spur that served only that stop goes too. */
+  skippedStopAtM: v.optional(Metres),
 });
 export type RerouteRequest = v.InferOutput<typeof RerouteRequestSchema>;
 

@@ -1,3 +1,4 @@
+import type { LatLng } from '@scenic/core/geo/latLng';
 import type { FilePoint } from '@scenic/core/gpx/routeFile';
 import type { Notice, Waypoint } from '@scenic/core/routing/directions';
 import type { Plan } from '../directions/fastest';
@@ -14,6 +15,9 @@ export interface RoadPiece {
   readonly edge: number;
   readonly startM: number;
   readonly endM: number;
+  /** Where a stored line has these two places, so that rounding does not move them. */
+  readonly start?: LatLng;
+  readonly end?: LatLng;
 }
 
 /** A part of an imported line that lies on none of our roads, or the jump between two of its segments. */

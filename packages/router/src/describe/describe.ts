@@ -2,11 +2,10 @@ import { encodePolylineE6 } from '@scenic/core/geo/polyline';
 import { ascentOf } from '@scenic/core/routing/ascent';
 import { type Directions, ELEVATION_STEP_M } from '@scenic/core/routing/directions';
 import type { Plan } from '../directions/fastest';
-import { bendsOf } from './bends';
 import { type Course, courseOfPlan } from './course';
 import { difficultyOf, steepestPct } from './difficulty';
 import { cleanElevation } from './elevation';
-import { countriesOf, factsOf, roadTypesOf } from './facts';
+import { countriesOf, factsOf, hairpinsOf, roadTypesOf } from './facts';
 import { landmarksPassed } from './landmarks';
 import { contentsOf, noticesOf } from './notices';
 import { spansOf } from './spans';
@@ -26,8 +25,7 @@ export function describeCourse(course: Course): Directions {
 
   const elevation = cleanElevation({ pointAtM: trace.pointAtM, pointHeightM: trace.pointHeightM, offGround, gaps });
   const steps = stepsOf(course, trace);
-  const bends = bendsOf(graph, pieces, trace, steps);
-  const facts = factsOf(graph, pieces, bends);
+  const facts = factsOf(graph, pieces, trace);
   const contents = contentsOf(course);
   const { highlights, fuelAtM } = landmarksPassed(graph, pieces, trace);
   for (const highlight of highlights) {
@@ -49,7 +47,7 @@ export function describeCourse(course: Course): Directions {
     timeMarks,
     speedLimits,
     tunnels,
-    highlights: highlights.concat(bends.hairpins).sort((a, b) => a.atM - b.atM),
+    highlights: highlights.concat(hairpinsOf(trace)).sort((a, b) => a.atM - b.atM),
     facts,
     notices: noticesOf(course, trace, contents, fuelAtM),
     difficulty: difficultyOf({

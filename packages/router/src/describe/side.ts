@@ -13,3 +13,14 @@ export function sideOfLine(trace: Trace, point: number, place: LatLng): 'left' |
   const rightM = distanceM(from, place) * Math.sin((offDeg * Math.PI) / 180);
   return Math.abs(rightM) < BESIDE_M ? undefined : rightM > 0 ? 'right' : 'left';
 }
+
+/** The turn from the line `armM` before one point to the line `armM` after another; positive to the right. */
+export function turnAcrossDeg(trace: Trace, entry: number, exit: number, armM: number): number {
+  const { pointAtM } = trace;
+  const last = pointAtM.length - 1;
+  let [before, after] = [entry, exit];
+  while (before > 0 && pointAtM[entry] - pointAtM[before] < armM) before--;
+  while (after < last && pointAtM[after] - pointAtM[exit] < armM) after++;
+  const headingDeg = (point: number) => bearingDeg(tracePoint(trace, point), tracePoint(trace, point + 1));
+  return turnDeg(headingDeg(Math.min(before, last - 1)), headingDeg(Math.max(0, after - 1)));
+}

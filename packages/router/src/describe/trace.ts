@@ -1,7 +1,9 @@
 import type { LatLng } from '@scenic/core/geo/latLng';
 import { haversineM, M_PER_DEG_LAT, RAD_PER_DEG } from '@scenic/core/geo/measure';
+import type { FilePoint } from '@scenic/core/gpx/routeFile';
 import { isBackward, segmentOf } from '../graph/edges';
 import { NO_HEIGHT, type RoadGraph } from '../graph/roadGraph';
+import { Apex } from '../graph/scenery';
 import { isRoad, type Piece, type RoadPiece } from './course';
 
 export const E6 = 1e6;
@@ -19,6 +21,8 @@ export interface Trace {
   /** Where each piece starts, and in a last row where the line ends. */
   readonly piecePoint: Uint32Array;
   readonly lengthM: number;
+  readonly bendCount: number;
+  readonly hairpinPoints: readonly number[];
 }
 
 export const toE6 = (e7: number): number => Math.round(e7 / 10);
@@ -32,6 +36,8 @@ export const tracePoint = ({ latE6, lngE6 }: Trace, point: number): LatLng => ({
 
 class Pen {
   count = 0;
+  bendCount = 0;
+  readonly hairpinPoints: number[] = [];
   readonly latE6: Int32Array;
   readonly lngE6: Int32Array;
   readonly heightM: Float32Array;
@@ -55,7 +61,11 @@ class Pen {
     this.count++;
   }
 
-  addRoad({ edge, startM, endM }: RoadPiece, withStart: boolean): void {
+  addPlain(points: readonly FilePoint[]): void {
+    for (const { lat, lng, heightM = NaN } of points) this.add(Math.round(lat * E6), Math.round(lng * E6), heightM);
+  }
+
+  addRoad({ edge, startM, endM, start, end }: RoadPiece, withStart: boolean): void {
     const { segmentFirstPoint, segmentLengthM, pointAlongM, pointLatE7, pointLngE7 } = this.graph;
     const segment = segmentOf(edge);
     const lengthM = segmentLengthM[segment];
@@ -66,12 +76,22 @@ class Pen {
 
     let point = first + step;
     while (point !== last && step * (pointAlongM[point] - originM) <= startM) point += step;
-    if (withStart) this.addBetween(point - step, point, originM + step * startM);
+    if (withStart) this.addBetween(point - step, point, originM + step * startM, start);
+    else if (startM === 0) this.noteApex(first);
     for (; point !== last && step * (pointAlongM[point] - originM) <= endM; point += step) {
       this.add(toE6(pointLatE7[point]), toE6(pointLngE7[point]), this.groundAt(point));
+      this.noteApex(point);
     }
-    if (endM >= lengthM) this.add(toE6(pointLatE7[last]), toE6(pointLngE7[last]), this.groundAt(last));
-    else this.addBetween(point - step, point, originM + step * endM);
+    if (endM < lengthM) return this.addBetween(point - step, point, originM + step * endM, end);
+    this.add(toE6(pointLatE7[last]), toE6(pointLngE7[last]), this.groundAt(last));
+    if (startM < lengthM) this.noteApex(last);
+  }
+
+  private noteApex(point: number): void {
+    const apex = this.graph.pointApex[point];
+    if (apex === Apex.none) return;
+    this.bendCount++;
+    if (apex === Apex.hairpin) this.hairpinPoints.push(this.count - 1);
   }
 
   private groundAt(point: number): number {
@@ -79,12 +99,13 @@ class Pen {
     return heightM === NO_HEIGHT ? NaN : heightM;
   }
 
-  private addBetween(a: number, b: number, alongM: number): void {
+  private addBetween(a: number, b: number, alongM: number, stored: LatLng | undefined): void {
     const { pointAlongM, pointLatE7, pointLngE7 } = this.graph;
     const share = Math.min(1, Math.max(0, (alongM - pointAlongM[a]) / (pointAlongM[b] - pointAlongM[a]) || 0));
     const mix = (from: number, to: number) => from + (to - from) * share;
     const heightM = mix(this.groundAt(a), this.groundAt(b));
-    this.add(toE6(mix(pointLatE7[a], pointLatE7[b])), toE6(mix(pointLngE7[a], pointLngE7[b])), heightM);
+    if (stored) this.addPlain([{ ...stored, heightM }]);
+    else this.add(toE6(mix(pointLatE7[a], pointLatE7[b])), toE6(mix(pointLngE7[a], pointLngE7[b])), heightM);
   }
 }
 
@@ -127,9 +148,7 @@ export function tracePieces(graph: RoadGraph, pieces: readonly Piece[]): Trace {
   for (let i = 0; i < pieces.length; i++) {
     const piece = pieces[i];
     if (isRoad(piece)) pen.addRoad(piece, i === 0 || !isRoad(pieces[i - 1]));
-    else
-      for (const { lat, lng, heightM = NaN } of piece.points)
-        pen.add(Math.round(lat * E6), Math.round(lng * E6), heightM);
+    else pen.addPlain(piece.points);
     piecePoint[i + 1] = pen.count - 1;
   }
   // A route that goes nowhere is still a line of two points.
@@ -145,5 +164,7 @@ export function tracePieces(graph: RoadGraph, pieces: readonly Piece[]): Trace {
     pointHeightM: pen.heightM.subarray(0, count),
     piecePoint,
     lengthM: pointAtM[count - 1],
+    bendCount: pen.bendCount,
+    hairpinPoints: pen.hairpinPoints,
   };
 }

@@ -1,10 +1,9 @@
-import { bearingDeg, turnDeg as turnBetweenBearings } from '@scenic/core/geo/measure';
 import type { Step, Waypoint } from '@scenic/core/routing/directions';
 import { NodeFlag, SegmentFlag } from '../../graph/attributes';
 import { armCount, edgeHas, edgeLengthM, edgeZone, reverseOf, turnBetweenDeg } from '../../graph/edges';
 import type { RoadGraph } from '../../graph/roadGraph';
 import { type Course, isRoad, meetAtNode, NO_EDGE, type RoadPiece } from '../course';
-import { sideOfLine } from '../side';
+import { sideOfLine, turnAcrossDeg } from '../side';
 import { pieceAtM, type Trace, tracePoint } from '../trace';
 import { isLink, manoeuvreAt } from './junction';
 import { modifierOf } from './manoeuvre';
@@ -123,7 +122,11 @@ class StepWriter {
     } else if (edgeHas(graph, to, SegmentFlag.roundabout)) {
       if (ring && passesExit(this.course.trip, from)) ring.exits++;
     } else {
-      if (ring) this.finishRoundabout(ring.step, ring.exits + 1, this.turnAcrossDeg(ring.piece, piece), to, piece);
+      if (ring) {
+        const { piecePoint } = this.trace;
+        const turnDeg = turnAcrossDeg(this.trace, piecePoint[ring.piece], piecePoint[piece], ROUNDABOUT_ARM_M);
+        this.finishRoundabout(ring.step, ring.exits + 1, turnDeg, to, piece);
+      }
       label(graph, this.add({ type: 'exit roundabout' }, piece), this.roadLedTo(piece), to);
       this.ring = undefined;
     }
@@ -147,18 +150,6 @@ class StepWriter {
     step.drivingSide = edgeZone(this.graph, edge).drivingSide;
     this.turnedFrom = NO_EDGE;
     return step;
-  }
-
-  /** From the road that leads up to one piece to the road that leads away from another. */
-  private turnAcrossDeg(entry: number, exit: number): number {
-    const { trace } = this;
-    const { pointAtM, piecePoint } = trace;
-    const [inner, outer] = [piecePoint[entry], piecePoint[exit]];
-    let [before, after] = [inner, outer];
-    while (before > 0 && pointAtM[inner] - pointAtM[before] < ROUNDABOUT_ARM_M) before--;
-    while (after < pointAtM.length - 1 && pointAtM[after] - pointAtM[outer] < ROUNDABOUT_ARM_M) after++;
-    const heading = (point: number) => bearingDeg(tracePoint(trace, point), tracePoint(trace, point + 1));
-    return turnBetweenBearings(heading(before), heading(after - 1));
   }
 
   /** The piece's own edge or, where that is a slip road without a name, the road at its end. */
