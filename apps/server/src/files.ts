@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { open, readdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -6,7 +8,7 @@ async function syncFile(file: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-export async function filesUnder(folder: string): Promise<string[]> {
+async function filesUnder(folder: string): Promise<string[]> {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map((entry) => path.join(entry.parentPath, entry.name));
 }
@@ -22,4 +24,10 @@ export async function replaceFile(file: string, content: string | Uint8Array): P
   const draft = `${file}.${process.pid}.new`;
   await writeFile(draft, content, { mode: 0o600, flush: true });
   await rename(draft, file);
+}
+
+export async function hashFile(file: string, algorithm: 'md5' | 'sha1' | 'sha512'): Promise<string> {
+  const hash = createHash(algorithm);
+  for await (const chunk of createReadStream(file, { highWaterMark: 1 << 20 })) hash.update(chunk as Buffer);
+  return hash.digest('hex');
 }

@@ -1,6 +1,7 @@
 import { accountsMigration } from '../accounts/tables';
 import { flagsMigration } from '../flags/tables';
 import { mapsMigration } from '../maps/tables';
+import { routesMigration } from '../routes/tables';
 import type { Migration } from './schema';
 
 const extensions: Migration = {
@@ -14,4 +15,4 @@ const extensions: Migration = {
 };
 
 /** A static list, so that it can be bundled. A released migration never changes: add another. */
-export const MIGRATIONS: Migration[] = [extensions, mapsMigration, accountsMigration, flagsMigration];
+export const MIGRATIONS: Migration[] = [extensions, mapsMigration, accountsMigration, flagsMigration, routesMigration];

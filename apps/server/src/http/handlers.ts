@@ -2,6 +2,7 @@ import { authHandlers, profileHandlers } from '../accounts/http';
 import { crashesHandler } from '../crashes/http';
 import { flagsHandler } from '../flags/http';
 import { mapsHandlers } from '../maps/http';
+import { routesHandlers } from '../routes/http';
 import { healthHandler } from './health';
 
 /** Every call of the contract, by feature. */
@@ -12,4 +13,5 @@ export const handlers = {
   flags: flagsHandler,
   crashes: crashesHandler,
   maps: mapsHandlers,
+  routes: routesHandlers,
 };

@@ -25,5 +25,3 @@ export async function selectActiveBuild(db: Db, dataDir: string): Promise<MapBui
     .executeTakeFirst();
   return row && { ...row, bounds: row.bounds!, folder: buildFolder(dataDir, row.key) };
 }
-
-export const isStarter = (sources: MapSource[]): boolean => sources.some(({ origin }) => origin.type === 'starter');

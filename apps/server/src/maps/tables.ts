@@ -10,12 +10,11 @@ export interface MapTables {
     /** Names its folder, and is unlike that of any other build of any installation. */
     key: string;
     format: string;
-    sources: JSONColumnType<MapSource[]>;
     bounds: JSONColumnType<Bounds | null, string | undefined>;
     createdAt: Generated<Date>;
   };
-  /** One row. Changing it is the commit point of an import. */
-  activeMap: { buildId: number | null; catalogueHash: string | null };
+  /** One row. Changing it is the commit point of an import. Sources without roads have no build. */
+  activeMap: { buildId: number | null; sources: JSONColumnType<MapSource[]>; catalogueHash: string | null };
   /** The build that each running server has loaded. */
   mapFollowers: { serverId: string; buildId: number | null; seenAt: Generated<Date> };
 }
@@ -27,13 +26,13 @@ export const mapsMigration: Migration = {
       id integer generated always as identity primary key,
       key text not null unique,
       format text not null,
-      sources jsonb not null,
       bounds jsonb,
       created_at timestamptz not null default now()
     );
     create table active_map (
       is_only_row boolean primary key default true check (is_only_row),
       build_id integer references map_builds,
+      sources jsonb not null default '[]',
       catalogue_hash text
     );
     insert into active_map default values;

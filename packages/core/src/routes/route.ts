@@ -1,10 +1,19 @@
 import * as v from 'valibot';
+import { typedLine } from '../api/text';
 import { CountryCodeSchema, RegionCodeSchema } from '../geo/country';
 import { LatLngSchema } from '../geo/latLng';
 import { DirectionsSchema } from '../routing/directions';
 import { DIFFICULTIES, RoadTypesSchema } from '../routing/options';
 
 export const RouteIdSchema = v.pipe(v.string(), v.regex(/^[a-z0-9-]{1,80}$/, 'Expected a route id'));
+
+export const RouteNameSchema = typedLine({ min: 3, max: 80 });
+
+const Month = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(12));
+
+/** The months, 1 to 12, in which a road is usually open. */
+export const SeasonSchema = v.object({ fromMonth: Month, toMonth: Month });
+export type Season = v.InferOutput<typeof SeasonSchema>;
 
 export const RouteSummarySchema = v.object({
   id: RouteIdSchema,
@@ -32,8 +41,8 @@ export type RouteSummary = v.InferOutput<typeof RouteSummarySchema>;
 export const RouteDetailSchema = v.object({
   ...RouteSummarySchema.entries,
   description: v.nullable(v.string()),
-  /** The months, 1 to 12, in which it is usually open. Null is all year. */
-  season: v.nullable(v.object({ fromMonth: v.number(), toMonth: v.number() })),
+  /** Null is all year. */
+  season: v.nullable(SeasonSchema),
   /** The region to download for a route that is not navigable. */
   mapRegion: v.nullable(v.string()),
   directions: v.nullable(DirectionsSchema),
