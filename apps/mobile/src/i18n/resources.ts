@@ -1,3 +1,4 @@
+import device from '../device/strings';
 import discover from '../discover/strings';
 import planner from '../planner/strings';
 import route from '../route/strings';
@@ -7,6 +8,7 @@ import common from './strings';
 /** Each feature keeps its strings in its own `strings` folder. Its name here is the first part of its keys. */
 export const FEATURE_STRINGS = {
   common,
+  device,
   discover,
   planner,
   route,

@@ -9,6 +9,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Route: { id: string };
+  Navigation: undefined;
   Settings: undefined;
   Credits: undefined;
 };
