@@ -1,19 +1,26 @@
+import type { LatLng } from '@scenic/core/geo/latLng';
 import type { Directions } from '@scenic/core/routing/directions';
 import type { DirectionsRequest } from '@scenic/core/routing/requests';
 import { describePlan } from './describe/describe';
 import { planFastest } from './directions/fastest';
 import type { RoadGraph } from './graph/roadGraph';
+import { type Detour, type DetoursRequest, findDetours } from './places/detours';
+import { roadNameAt } from './places/roadName';
 import { Pathfinder } from './search/pathfinder';
 
 /** Every call is synchronous, takes and gives plain data, and throws a `Refusal` when it cannot be done. */
 export interface Router {
   directions(request: DirectionsRequest): Directions;
+  detours(request: DetoursRequest): Detour[][];
+  roadNameAt(position: LatLng): string | null;
 }
 
 /** Threads may share a graph, but each needs a router of its own. */
 export function createRouter(graph: RoadGraph): Router {
   const finder = new Pathfinder(graph);
   return {
+    detours: (request) => findDetours(finder, request),
+    roadNameAt: (position) => roadNameAt(finder, position),
     directions: (request) => describePlan(planFastest(finder, request.waypoints, request)),
   };
 }

@@ -1,6 +1,10 @@
 import { accountsMigration } from '../accounts/tables';
+import { commentsMigration } from '../comments/tables';
+import { libraryMigration } from '../library/tables';
+import { opinionsMigration } from '../opinions/tables';
 import { flagsMigration } from '../flags/tables';
 import { mapsMigration } from '../maps/tables';
+import { placesMigration } from '../places/tables';
 import { routesMigration } from '../routes/tables';
 import type { Migration } from './schema';
 
@@ -15,4 +19,14 @@ const extensions: Migration = {
 };
 
 /** A static list, so that it can be bundled. A released migration never changes: add another. */
-export const MIGRATIONS: Migration[] = [extensions, mapsMigration, accountsMigration, flagsMigration, routesMigration];
+export const MIGRATIONS: Migration[] = [
+  extensions,
+  mapsMigration,
+  accountsMigration,
+  flagsMigration,
+  libraryMigration,
+  opinionsMigration,
+  commentsMigration,
+  placesMigration,
+  routesMigration,
+];

@@ -1,11 +1,22 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
+import type { CommentTables } from '../comments/tables';
+import type { LibraryTables } from '../library/tables';
+import type { OpinionTables } from '../opinions/tables';
 import type { FlagTables } from '../flags/tables';
 import type { MapTables } from '../maps/tables';
+import type { PlaceTables } from '../places/tables';
 import type { RouteTables } from '../routes/tables';
 
 /** Every feature's tables. Names are camelCase here and snake_case in SQL. */
-export type Database = MapTables & RouteTables & AccountTables & FlagTables;
+export type Database = MapTables &
+  PlaceTables &
+  RouteTables &
+  AccountTables &
+  LibraryTables &
+  OpinionTables &
+  CommentTables &
+  FlagTables;
 
 /** A transaction is a `Db` too. Inside one, use nothing else: the embedded database runs one at a time. */
 export type Db = Kysely<Database>;

@@ -1,7 +1,12 @@
 import { authHandlers, profileHandlers } from '../accounts/http';
+import { commentsHandlers } from '../comments/http';
 import { crashesHandler } from '../crashes/http';
 import { flagsHandler } from '../flags/http';
+import { libraryHandlers } from '../library/http';
+import { opinionsHandlers } from '../opinions/http';
+import { suggestionsHandler } from '../suggestions/http';
 import { mapsHandlers } from '../maps/http';
+import { placesHandlers, venuesHandlers } from '../places/http';
 import { routesHandlers } from '../routes/http';
 import { healthHandler } from './health';
 
@@ -10,8 +15,14 @@ export const handlers = {
   health: healthHandler,
   auth: authHandlers,
   profile: profileHandlers,
+  library: libraryHandlers,
+  opinions: opinionsHandlers,
+  comments: commentsHandlers,
+  suggestions: suggestionsHandler,
   flags: flagsHandler,
   crashes: crashesHandler,
   maps: mapsHandlers,
   routes: routesHandlers,
+  places: placesHandlers,
+  venues: venuesHandlers,
 };

@@ -1,0 +1,2 @@
+export { importanceOf } from './places/kinds';
+export * from './places/rows';
