@@ -1,5 +1,7 @@
 import { type CodeSender, createCodeSender } from './accounts/codeSender';
 import { type Keys, loadKeys } from './accounts/keys';
+import { localSuggester } from './suggestions/localSuggester';
+import type { RouteSuggester } from './suggestions/suggester';
 import { createRateLimits, type RateLimits } from './http/rateLimits';
 import type { Installation } from './installation';
 import { followActiveMap, type LiveMap } from './maps/liveMap';
@@ -8,6 +10,7 @@ import { followActiveMap, type LiveMap } from './maps/liveMap';
 export interface Services extends Omit<Installation, 'close'> {
   limits: RateLimits;
   keys: Keys;
+  suggester: RouteSuggester;
   codeSender: CodeSender;
   map: LiveMap;
 }
@@ -23,5 +26,5 @@ export async function startServices(
   const codeSender = createCodeSender(settings, log);
   const map = await followActiveMap(installation);
   onClose(map.close);
-  return { db, pool, settings, log, limits, keys, codeSender, map };
+  return { db, pool, settings, log, limits, keys, codeSender, suggester: localSuggester, map };
 }

@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
-import { Refusal } from '@scenic/core/api/errors';
 import type { Profile, ProfileChange } from '@scenic/core/profile/profile';
 import { DEFAULT_SETTINGS } from '@scenic/core/profile/settings';
 import type { Selectable } from 'kysely';
 import type { Db } from '../db/schema';
+import { accountIsGone, asUser } from './asUser';
 import { checkHome } from './regions';
 import type { AccountTables } from './tables';
 
@@ -11,10 +11,6 @@ const toProfile = (user: Selectable<AccountTables['users']>): Profile => ({
   ...user,
   createdAt: user.createdAt.toISOString(),
 });
-
-const deleted = (): Refusal => new Refusal('UNAUTHORIZED', 'This account has been deleted');
-
-const selectUser = (db: Db, userId: string) => db.selectFrom('users').selectAll().where('id', '=', userId);
 
 export async function findOrCreateProfile(db: Db, email: string): Promise<Profile> {
   const user = await db
@@ -28,12 +24,14 @@ export async function findOrCreateProfile(db: Db, email: string): Promise<Profil
 }
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
-  return toProfile(await selectUser(db, userId).executeTakeFirstOrThrow(deleted));
+  return toProfile(
+    await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow(accountIsGone),
+  );
 }
 
 export function updateProfile(db: Db, userId: string, change: ProfileChange): Promise<Profile> {
-  return db.transaction().execute(async (transaction) => {
-    const before = await selectUser(transaction, userId).forNoKeyUpdate().executeTakeFirstOrThrow(deleted);
+  return asUser(db, userId, async (transaction) => {
+    const before = await readProfile(transaction, userId);
     const { country = before.country ?? change.region?.slice(0, 2) ?? null } = change;
     const { region = country === before.country ? before.region : null } = change;
     checkHome(country, region);

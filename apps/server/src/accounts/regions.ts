@@ -1,11 +1,9 @@
 import { Refusal } from '@scenic/core/api/errors';
-import { iso31661, iso31662 } from 'iso-3166';
+import { COUNTRY_CODES } from '@scenic/core/geo/countries';
+import { iso31662 } from 'iso-3166/2.js';
 
 /** ISO lists these beside the counties: groupings of nations, not places to live in. */
 const GROUPINGS = new Set(['GB-EAW', 'GB-GBN', 'GB-UKM']);
-
-/** Kosovo has only this user-assigned code. */
-const COUNTRIES = new Set([...iso31661.map(({ alpha2 }) => alpha2), 'XK']);
 
 export function regionsOf(country: string): { code: string; name: string }[] {
   return iso31662
@@ -15,7 +13,7 @@ export function regionsOf(country: string): { code: string; name: string }[] {
 }
 
 export function checkHome(country: string | null, region: string | null): void {
-  if (country && !COUNTRIES.has(country)) {
+  if (country && !COUNTRY_CODES.includes(country)) {
     throw new Refusal('BAD_REQUEST', `country: ${country} is not an ISO 3166-1 code`, { field: 'country' });
   }
   if (region && !(region.startsWith(`${country}-`) && iso31662.some(({ code }) => code === region))) {

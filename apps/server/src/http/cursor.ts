@@ -21,3 +21,9 @@ export function toPage<Row, Item>(
     rows.length > size ? Buffer.from(JSON.stringify(keyOf(rows[size - 1]))).toString('base64url') : null;
   return { items: rows.slice(0, size).map(toItem), nextCursor };
 }
+
+const PositionKeySchema = v.tuple([v.pipe(v.number(), v.safeInteger())]);
+
+/** For a list that runs newest first by an identity column: the position that the page starts below. */
+export const readPositionCursor = (cursor: string | undefined): number =>
+  readCursor(PositionKeySchema, cursor)?.[0] ?? Number.MAX_SAFE_INTEGER;

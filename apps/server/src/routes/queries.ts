@@ -69,3 +69,14 @@ export async function readRoute(
   const description = descriptions[language] ?? descriptions.en ?? null;
   return { ...toSummary(summary, language), description, season, mapRegion, directions };
 }
+
+/** For all that hangs on a route. In a transaction, the route then stays until it ends. */
+export async function requireVisibleRoute(db: Db, id: string, viewerId: string | undefined): Promise<void> {
+  await db
+    .selectFrom('routes')
+    .select('id')
+    .where('id', '=', id)
+    .where(isVisibleTo(viewerId))
+    .$if(db.isTransaction, (query) => query.forKeyShare())
+    .executeTakeFirstOrThrow(noSuchRoute);
+}

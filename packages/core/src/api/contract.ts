@@ -1,6 +1,10 @@
 import { authContract, profileContract } from '../accounts/contract';
+import { commentsContract } from '../comments/contract';
 import { crashesContract } from '../crashes/contract';
 import { flagsContract } from '../flags/contract';
+import { libraryContract } from '../library/contract';
+import { opinionsContract } from '../opinions/contract';
+import { suggestionsContract } from '../suggestions/contract';
 import { mapsContract } from '../maps/contract';
 import { placesContract, venuesContract } from '../places/contract';
 import { routesContract } from '../routes/contract';
@@ -12,6 +16,10 @@ export const contract = {
   health: healthContract,
   auth: authContract,
   profile: profileContract,
+  library: libraryContract,
+  opinions: opinionsContract,
+  comments: commentsContract,
+  suggestions: suggestionsContract,
   flags: flagsContract,
   crashes: crashesContract,
   maps: mapsContract,
