@@ -79,10 +79,13 @@ export function fillAttributes(graph: RoadGraph, roads: RoadCollector, topology:
   addFerryWaits(graph);
 }
 
-/** A road that is not always public does not count, so that entering it is paid for once, where it begins. */
+/** A road that is at times for residents only does not count, so that entering it is paid for once, where it begins. */
 function markPublicNodes(graph: RoadGraph): void {
+  const isAtTimesLocal = graph.schedules.map(({ road }) =>
+    road?.car.some(({ access }) => access === Access.destinationOnly || access === Access.private),
+  );
   graph.edgeToNode.forEach((node, edge) => {
-    const isOpen = roadAccess(graph, edge, 'car') === Access.open && graph.edgeSchedule[edge] === 0;
+    const isOpen = roadAccess(graph, edge, 'car') === Access.open && !isAtTimesLocal[graph.edgeSchedule[edge]];
     if (isOpen && !edgeHas(graph, edge, SegmentFlag.unpaved)) graph.nodeFlags[node] |= NodeFlag.public;
   });
 }

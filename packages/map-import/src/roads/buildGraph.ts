@@ -4,7 +4,7 @@ import { fillAttributes, Schedules } from './attributes';
 import type { RoadCollector } from './collector';
 import { fillGeometry, type HeightAt, indexSegments } from './geometry';
 import { groupBy } from './growing';
-import { customise } from './hierarchy/customise';
+import { addCostProfiles } from './costProfiles';
 import { markIslands } from './islands';
 import { fillLandmarks } from './landmarks';
 import { buildTopology, type Topology } from './topology';
@@ -69,7 +69,7 @@ export function buildGraph(roads: RoadCollector, { heightAt, addScenery, onProgr
 
   addScenery(graph);
   onProgress?.(DONE.scenery);
-  customise(graph);
+  addCostProfiles(graph);
   onProgress?.(1);
   return graph;
 }

@@ -1,5 +1,7 @@
 import type { RoadGraph } from '@scenic/router';
 import type { OsmConsumer } from '../osm/types';
+import { addScenery } from '../scenery/addScenery';
+import { LandCover } from '../scenery/landCover';
 import { buildGraph, type GraphOptions } from './buildGraph';
 import { RoadCollector } from './collector';
 
@@ -12,8 +14,10 @@ export interface RoadsBuilder {
 
 export function createRoadsBuilder(): RoadsBuilder {
   const roads = new RoadCollector();
+  const land = new LandCover();
   return {
-    consumers: [roads],
-    build: (options) => buildGraph(roads, { ...options, addScenery: () => {} }),
+    consumers: [roads, land],
+    build: (options) =>
+      buildGraph(roads, { ...options, addScenery: (graph) => addScenery(graph, land, options.heightAt) }),
   };
 }

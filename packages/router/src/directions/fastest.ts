@@ -7,6 +7,7 @@ import { Trip } from '../rules/trip';
 import type { Path } from '../search/path';
 import type { Pathfinder } from '../search/pathfinder';
 import type { RoadPoint } from '../search/segmentIndex';
+import { settleShapingPoints } from './shaping';
 import { snapWaypoints, waypointLabel } from './waypoints';
 
 /** A route before it is put into words. */
@@ -50,8 +51,9 @@ function noRoute(waypoints: readonly Waypoint[], waypoint: number, closure: Clos
 
 /** The fastest route through the waypoints, or a refusal that names the one at fault. */
 export function planFastest(finder: Pathfinder, waypoints: readonly Waypoint[], options: RoutingOptions): Plan {
-  const nearest = snapWaypoints(finder, waypoints, options);
-  const trip = Trip.from(finder.graph, options, nearest[0].segment);
+  const snapped = snapWaypoints(finder, waypoints, options);
+  const trip = Trip.from(finder.graph, options, snapped[0].segment);
+  const nearest = settleShapingPoints(finder, trip, waypoints, snapped);
   let points = nearest;
   let path = finder.findPath({ trip, profile: 'fastest', points });
   if ('unreachable' in path) {

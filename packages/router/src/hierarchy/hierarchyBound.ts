@@ -1,5 +1,5 @@
 import type { RoadGraph } from '../graph/roadGraph';
-import { profileCosts, type ProfileName } from '../search/profiles';
+import { profileCosts, type ProfileCosts, type ProfileName } from '../search/profiles';
 import type { Bound } from '../search/query';
 
 export interface NodeCost {
@@ -25,19 +25,23 @@ export class HierarchyBound implements Bound {
   }
 
   /** From now on `costAt` is the cost from a node to the cheapest of the targets. */
-  toward(profile: ProfileName, targets: readonly NodeCost[]): this {
-    const { arcUpCost, arcDownCost } = profileCosts(this.graph, profile);
+  toward(profile: ProfileName | ProfileCosts, targets: readonly NodeCost[]): this {
+    const { arcUpCost, arcDownCost } = this.costsOf(profile);
     return this.climb(targets, arcDownCost, arcUpCost);
   }
 
   /** From now on `costAt` is the cost to a node from the cheapest of the sources. */
-  awayFrom(profile: ProfileName, sources: readonly NodeCost[]): this {
-    const { arcUpCost, arcDownCost } = profileCosts(this.graph, profile);
+  awayFrom(profile: ProfileName | ProfileCosts, sources: readonly NodeCost[]): this {
+    const { arcUpCost, arcDownCost } = this.costsOf(profile);
     return this.climb(sources, arcUpCost, arcDownCost);
   }
 
   costAt(node: number): number {
     return this.nodeMark[node] === this.epoch + 1 ? this.nodeCost[node] : this.descendTo(node);
+  }
+
+  private costsOf(profile: ProfileName | ProfileCosts): ProfileCosts {
+    return typeof profile === 'string' ? profileCosts(this.graph, profile) : profile;
   }
 
   private descendTo(node: number): number {

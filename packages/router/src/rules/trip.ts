@@ -79,6 +79,13 @@ export class Trip {
     return this.avoids(edge) ? cost + AVOIDED.costPerEdge : cost;
   }
 
+  /** Of turning into the edge and driving as much of it as costs `profileCost`, leaving the turn itself aside. */
+  costOf(edge: number, profileCost: number, elapsedS: number): number {
+    if (this.isPlain(edge)) return profileCost;
+    const entry = this.entryCost(edge, elapsedS);
+    return entry === Infinity ? entry : entry + profileCost * this.runningFactor(edge, elapsedS);
+  }
+
   avoids(edge: number): boolean {
     return (this.graph.segmentFlags[edge >> 1] & this.avoidedFlags) !== 0;
   }

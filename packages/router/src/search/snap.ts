@@ -2,7 +2,8 @@ import type { LatLng } from '@scenic/core/geo/latLng';
 import { turnDeg } from '@scenic/core/geo/measure';
 import type { Vehicle } from '@scenic/core/routing/options';
 import { Access, roadAccess } from '../graph/access';
-import { SegmentFlag } from '../graph/attributes';
+import { NodeFlag, SegmentFlag } from '../graph/attributes';
+import { edgeFromNode, edgeHas, edgeLengthM } from '../graph/edges';
 import type { RoadGraph } from '../graph/roadGraph';
 import { U_TURN_COST } from '../rules/turnTime';
 import type { EdgePoint } from './path';
@@ -16,7 +17,8 @@ const RADII_M = [25, 120, 600, MAX_SNAP_M];
 /** How much nearer a road must be to win over an ordinary one. */
 const HANDICAP_M = { tunnel: 60, ferry: 60, lesser: 12, island: 30, acrossHeading: 30 };
 /** A position this close was taken from the road itself, be it a tunnel or a track. */
-const ON_THE_ROAD_M = 1.5;
+export const ON_THE_ROAD_M = 1.5;
+const ON_THE_JUNCTION_M = 0.3;
 const ALONG_HEADING_DEG = 50;
 
 export interface SnapOptions {
@@ -66,18 +68,39 @@ export function snap(graph: RoadGraph, index: SegmentIndex, position: LatLng, op
   return best;
 }
 
+export const turnedRound = (graph: RoadGraph, { edge, atM }: EdgePoint): EdgePoint => ({
+  edge: edge ^ 1,
+  atM: Math.max(0, edgeLengthM(graph, edge) - atM),
+});
+
 /** The point in both directions of travel: along its segment, then against it. */
 export function bothWays(graph: RoadGraph, { segment, alongM }: RoadPoint): [EdgePoint, EdgePoint] {
-  return [
-    { edge: 2 * segment, atM: alongM },
-    { edge: 2 * segment + 1, atM: Math.max(0, graph.segmentLengthM[segment] - alongM) },
-  ];
+  const along = { edge: 2 * segment, atM: alongM };
+  return [along, turnedRound(graph, along)];
 }
 
-/** Both ways to set off. Against the driver's heading, if there is one, costs a U-turn. */
+/** A point on a junction lies on all of its roads: these are the other public ones, leaving it. */
+function otherArms(graph: RoadGraph, point: RoadPoint): EdgePoint[] {
+  const leaving = bothWays(graph, point).find(({ atM }) => atM < ON_THE_JUNCTION_M);
+  if (!leaving) return [];
+  const node = edgeFromNode(graph, leaving.edge);
+  if (graph.nodeFlags[node] & NodeFlag.barrier) return [];
+  const isPublic = (edge: number) => graph.edgeAccess[edge] === 0 && !edgeHas(graph, edge, SegmentFlag.unpaved);
+  return Array.from(graph.armEdge.subarray(graph.nodeFirstArm[node], graph.nodeFirstArm[node + 1]))
+    .filter((edge) => edge >> 1 !== point.segment && (isPublic(edge) || isPublic(edge ^ 1)))
+    .map((edge) => ({ edge, atM: 0 }));
+}
+
+/** Every way to arrive at the point. */
+export const arrivalsAt = (graph: RoadGraph, point: RoadPoint): EdgePoint[] => [
+  ...bothWays(graph, point),
+  ...otherArms(graph, point).map((arm) => turnedRound(graph, arm)),
+];
+
+/** Every way to set off. Against the driver's heading, if there is one, costs a U-turn. */
 export function departuresFrom(graph: RoadGraph, point: RoadPoint, headingDeg?: number | null): Departure[] {
   const [along, against] = bothWays(graph, point);
-  if (headingDeg == null) return [along, against];
+  if (headingDeg == null) return [along, against, ...otherArms(graph, point)];
   const [ahead, behind] = Math.abs(turnDeg(headingDeg, point.bearingDeg)) <= 90 ? [along, against] : [against, along];
   return [ahead, { ...behind, cost: U_TURN_COST }];
 }

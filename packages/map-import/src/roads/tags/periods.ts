@@ -20,7 +20,7 @@ const USUAL_WORDS = new RegExp(Object.keys(USUAL).join('|'), 'g');
 
 const MONTH = `(${MONTHS.join('|')})[a-z]*`;
 const YEAR = String.raw`(?:(\d{4}) ?)?`;
-const DAY = String.raw`(\d\d?)(?![\d:])`;
+const DAY = String.raw`(\d\d?)(?!:?\d)`;
 const DATES = new RegExp(`^${YEAR}${MONTH}(?: ?${DAY})?(?:-(?:${YEAR}${MONTH}(?: ?${DAY})?|${DAY}))?`);
 const WEEKDAY = `(${WEEKDAYS.join('|')})[a-z]*`;
 const DAYS = new RegExp(`^${WEEKDAY}(?:-${WEEKDAY})?`);
