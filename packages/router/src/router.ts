@@ -1,16 +1,25 @@
 import type { LatLng } from '@scenic/core/geo/latLng';
+import type { ImportedRoute } from '@scenic/core/gpx/schema';
 import type { Directions } from '@scenic/core/routing/directions';
-import type { DirectionsRequest } from '@scenic/core/routing/requests';
+import type { DirectionsRequest, LineCheck, PlannedLine, Reroute, RerouteRequest } from '@scenic/core/routing/requests';
 import { describePlan } from './describe/describe';
 import { planFastest } from './directions/fastest';
 import type { RoadGraph } from './graph/roadGraph';
 import { type Detour, type DetoursRequest, findDetours } from './places/detours';
 import { roadNameAt } from './places/roadName';
+import { type ImportRequest, importRoute } from './match/importRoute';
+import { reroute } from './rejoin/reroute';
+import { runToEnd } from './rejoin/searcher';
+import { checkLine, reverseRoute } from './rejoin/storedLine';
 import { Pathfinder } from './search/pathfinder';
 
 /** Every call is synchronous, takes and gives plain data, and throws a `Refusal` when it cannot be done. */
 export interface Router {
   directions(request: DirectionsRequest): Directions;
+  reroute(request: RerouteRequest): Reroute;
+  check(request: PlannedLine): LineCheck;
+  reverse(request: PlannedLine): Directions;
+  importRoute(request: ImportRequest): ImportedRoute;
   detours(request: DetoursRequest): Detour[][];
   roadNameAt(position: LatLng): string | null;
 }
@@ -20,6 +29,10 @@ export function createRouter(graph: RoadGraph): Router {
   const finder = new Pathfinder(graph);
   return {
     detours: (request) => findDetours(finder, request),
+    reroute: (request) => runToEnd(reroute(finder, request)),
+    check: (request) => runToEnd(checkLine(finder, request)),
+    reverse: (request) => runToEnd(reverseRoute(finder, request)),
+    importRoute: (request) => runToEnd(importRoute(finder, request)),
     roadNameAt: (position) => roadNameAt(finder, position),
     directions: (request) => describePlan(planFastest(finder, request.waypoints, request)),
   };

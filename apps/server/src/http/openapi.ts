@@ -1,5 +1,6 @@
 import { contract } from '@scenic/core/api/contract';
 import { ERROR_STATUS } from '@scenic/core/api/errors';
+import { gpxContract } from '@scenic/core/gpx/contract';
 import type { FastifyInstance } from 'fastify';
 import { version } from '../../../../package.json';
 
@@ -9,23 +10,26 @@ async function describeApi(): Promise<object> {
     import('@orpc/valibot'),
   ]);
   const generator = new OpenAPIGenerator({ schemaConverters: [new Converter({ errorMode: 'ignore' })] });
-  const document = await generator.generate(contract, {
-    info: { title: 'Scenic Driving Route', version },
-    components: {
-      securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
-      schemas: {
-        Refusal: {
-          type: 'object',
-          required: ['code', 'message'],
-          properties: {
-            code: { enum: Object.keys(ERROR_STATUS) },
-            message: { type: 'string' },
-            data: { type: 'object' },
+  const document = await generator.generate(
+    { ...contract, gpx: gpxContract },
+    {
+      info: { title: 'Scenic Driving Route', version },
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+        schemas: {
+          Refusal: {
+            type: 'object',
+            required: ['code', 'message'],
+            properties: {
+              code: { enum: Object.keys(ERROR_STATUS) },
+              message: { type: 'string' },
+              data: { type: 'object' },
+            },
           },
         },
       },
     },
-  });
+  );
   const refused = {
     description: 'Refused',
     content: { 'application/json': { schema: { $ref: '#/components/schemas/Refusal' } } },

@@ -1,15 +1,16 @@
 import type { Highlight } from '@scenic/core/routing/directions';
 import { SegmentFlag } from '../graph/attributes';
-import { edgeLengthM, isBackward, segmentOf } from '../graph/edges';
+import { edgeHas, edgeLengthM, isBackward, segmentOf } from '../graph/edges';
 import { LANDMARK_KINDS, landmarkAt } from '../graph/landmarks';
 import type { RoadGraph } from '../graph/roadGraph';
-import { isRoad, type Piece } from './course';
+import { isRoad, type Piece, type RoadPiece } from './course';
 import { sideOfLine } from './side';
 import { pieceAtM, type Trace } from './trace';
 
 /** How far from the road each kind still counts as on the route. */
 const WITHIN_M: Partial<Record<string, number>> = { pass: 60, viewpoint: 150, fuel: 500 };
 const ROW_WITHIN_M = LANDMARK_KINDS.map((kind) => WITHIN_M[kind] ?? -1);
+const PASS = LANDMARK_KINDS.indexOf('pass');
 const FUEL = LANDMARK_KINDS.indexOf('fuel');
 /** Met again within this distance, a landmark is the same sight from the next segment or the next hairpin. */
 const SAME_SIGHT_M = 2000;
@@ -41,9 +42,25 @@ function noteSighting(graph: RoadGraph, sightings: Sighting[], sighting: Sightin
   sightings.push(sighting);
 }
 
+/** How far into a piece it passes a landmark of its segment, if it does. One cannot see or stop in a tunnel. */
+function passedAtM(graph: RoadGraph, { edge, startM, endM }: RoadPiece, row: number): number | undefined {
+  if (graph.landmarkOffM[row] > ROW_WITHIN_M[graph.landmarkKind[row]] || edgeHas(graph, edge, SegmentFlag.tunnel))
+    return undefined;
+  const alongM = isBackward(edge) ? edgeLengthM(graph, edge) - graph.landmarkAlongM[row] : graph.landmarkAlongM[row];
+  return alongM < startM - 1 || alongM > endM + 1 ? undefined : Math.max(0, alongM - startM);
+}
+
+export function crossesPass(graph: RoadGraph, piece: RoadPiece): boolean {
+  const segment = segmentOf(piece.edge);
+  for (let row = graph.segmentFirstLandmark[segment]; row < graph.segmentFirstLandmark[segment + 1]; row++) {
+    if (graph.landmarkKind[row] === PASS && passedAtM(graph, piece, row) !== undefined) return true;
+  }
+  return false;
+}
+
 /** The passes, viewpoints and fuel stations along the line. */
 export function landmarksPassed(graph: RoadGraph, pieces: readonly Piece[], trace: Trace): Passed {
-  const { segmentFirstLandmark, landmarkKind, landmarkOffM, landmarkAlongM } = graph;
+  const { segmentFirstLandmark, landmarkKind } = graph;
   const sightings: Sighting[] = [];
   const fuelAtM: number[] = [];
   for (let i = 0; i < pieces.length; i++) {
@@ -51,15 +68,11 @@ export function landmarksPassed(graph: RoadGraph, pieces: readonly Piece[], trac
     if (!isRoad(piece)) continue;
     const segment = segmentOf(piece.edge);
     for (let row = segmentFirstLandmark[segment]; row < segmentFirstLandmark[segment + 1]; row++) {
-      if (landmarkOffM[row] > ROW_WITHIN_M[landmarkKind[row]]) continue;
-      const alongM = isBackward(piece.edge)
-        ? edgeLengthM(graph, piece.edge) - landmarkAlongM[row]
-        : landmarkAlongM[row];
-      if (alongM < piece.startM - 1 || alongM > piece.endM + 1) continue;
-      const atM = Math.round(Math.min(trace.lengthM, pieceAtM(trace, i) + Math.max(0, alongM - piece.startM)));
+      const passedM = passedAtM(graph, piece, row);
+      if (passedM === undefined) continue;
+      const atM = Math.round(Math.min(trace.lengthM, pieceAtM(trace, i) + passedM));
       if (landmarkKind[row] === FUEL) fuelAtM.push(atM);
-      else if (!(graph.segmentFlags[segment] & SegmentFlag.tunnel))
-        noteSighting(graph, sightings, { row, atM, piece: i });
+      else noteSighting(graph, sightings, { row, atM, piece: i });
     }
   }
 

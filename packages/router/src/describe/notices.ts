@@ -1,5 +1,6 @@
+import { FUEL_GAP_M } from '@scenic/core/places/place';
 import type { Notice } from '@scenic/core/routing/directions';
-import type { Avoidable, Vehicle } from '@scenic/core/routing/options';
+import type { Avoidable } from '@scenic/core/routing/options';
 import { Access, roadAccess } from '../graph/access';
 import { SegmentFlag } from '../graph/attributes';
 import { segmentOf } from '../graph/edges';
@@ -8,8 +9,6 @@ import type { RoadGraph } from '../graph/roadGraph';
 import { type Course, isRoad } from './course';
 import { pieceAtM, type Trace } from './trace';
 
-/** About half of a small tank, or a car's reserve. */
-const FUEL_GAP_M: Record<Vehicle, number> = { car: 100_000, motorcycle: 80_000 };
 /** Real maps list a station for every few dozen segments. With far fewer, the extract left them out. */
 const MAX_SEGMENTS_PER_FUEL_ROW = 1000;
 const AVOIDED_NOTICE = { motorways: 'motorway', tolls: 'toll', ferries: 'ferry' } as const satisfies Record<
