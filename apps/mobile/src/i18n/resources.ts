@@ -1,5 +1,7 @@
 import device from '../device/strings';
 import discover from '../discover/strings';
+import pitstops from '../pitstops/strings';
+import places from '../places/strings';
 import planner from '../planner/strings';
 import route from '../route/strings';
 import settings from '../settings/strings';
@@ -10,6 +12,8 @@ export const FEATURE_STRINGS = {
   common,
   device,
   discover,
+  pitstops,
+  places,
   planner,
   route,
   settings,

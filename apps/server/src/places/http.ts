@@ -12,10 +12,10 @@ export const placesHandlers = api.places.router({
     return { results: build ? (await selectNearbyPois(db, build.id, input)).map(withOpenNow) : [] };
   }),
 
-  along: api.places.along.handler(({ input, context: { db, map, routing } }) => {
+  along: api.places.along.handler(({ input, context: { db, map, routing, guest } }) => {
     const build = map.current();
     if (!build) return { results: [], gaps: [] };
-    return findPlacesAlong(db, build.id, input, (request) => routing.run('detours', request));
+    return findPlacesAlong(db, build.id, input, (request) => routing.run(guest, 'detours', request));
   }),
 
   openingWeek: api.places.openingWeek.handler(({ input: { hours, ...place } }) => ({
@@ -28,10 +28,10 @@ export const placesHandlers = api.places.router({
     return { results: (await geocode(db, map.current()?.id, { q, near, language })).slice(0, limit) };
   }),
 
-  nameAt: api.places.nameAt.handler(async ({ input, context: { db, map, routing } }) => {
+  nameAt: api.places.nameAt.handler(async ({ input, context: { db, map, routing, guest } }) => {
     const build = map.current();
     if (!build) return { name: null, town: null };
-    return nameAt(db, build.id, input, await routing.run('roadNameAt', input));
+    return nameAt(db, build.id, input, await routing.run(guest, 'roadNameAt', input));
   }),
 });
 

@@ -1,0 +1,5 @@
+import type { LatLng } from '@scenic/core/geo/latLng';
+
+export interface NamedPoint extends LatLng {
+  name: string;
+}
