@@ -9,6 +9,8 @@ import { fromRoot } from '../../scripts/steps.js';
 export interface ScenicOptions {
   maps?: string[];
   env?: Record<string, string>;
+  /** More arguments for `serve`. */
+  args?: string[];
   /** The program and its first arguments; the built bundle by default. */
   command?: string[];
   /** Reuse these to start the same installation again. */
@@ -27,7 +29,10 @@ export async function startScenic({
   const folder = options.folder ?? (await mkdtemp(path.join(tmpdir(), 'scenic-e2e-')));
   const logFile = path.join(folder, 'server.log');
   const args = [...command.slice(1), 'serve', '--port', String(port), ...maps.flatMap((map) => ['--maps', map])];
-  const child = spawn(command[0], args, { cwd: folder, env: { ...process.env, SCENIC_RATE_LIMITS: 'off', ...env } });
+  const child = spawn(command[0], [...args, ...(options.args ?? [])], {
+    cwd: folder,
+    env: { ...process.env, SCENIC_RATE_LIMITS: 'off', ...env },
+  });
   const exited = once(child, 'exit');
 
   const log = createWriteStream(logFile, { flags: 'a' });
