@@ -1,0 +1,83 @@
+import type { Phrasebook } from '../phrasebook';
+
+export const es: Phrasebook = {
+  turn: {
+    uturn: 'da la vuelta cuando puedas',
+    'sharp right': 'gira bruscamente a la derecha{road}',
+    right: 'gira a la derecha{road}',
+    'slight right': 'gira ligeramente a la derecha{road}',
+    straight: 'sigue recto{road}',
+    'slight left': 'gira ligeramente a la izquierda{road}',
+    left: 'gira a la izquierda{road}',
+    'sharp left': 'gira bruscamente a la izquierda{road}',
+  },
+  endOfRoad: {
+    left: 'al final de la vía, gira a la izquierda{road}',
+    right: 'al final de la vía, gira a la derecha{road}',
+  },
+  keep: { left: 'mantente a la izquierda{road}', right: 'mantente a la derecha{road}' },
+  onRamp: {
+    left: 'toma el acceso de la izquierda{road}',
+    right: 'toma el acceso de la derecha{road}',
+    straight: 'toma el acceso{road}',
+  },
+  offRamp: {
+    left: 'toma la salida de la izquierda{road}',
+    right: 'toma la salida de la derecha{road}',
+    straight: 'toma la salida{road}',
+  },
+  merge: 'incorpórate{road}',
+  roundabout: {
+    nth: 'en la rotonda, toma la {nth} salida{road}',
+    numbered: 'en la rotonda, toma la salida {number}{road}',
+    enter: 'entra en la rotonda',
+    exit: 'sal de la rotonda{road}',
+  },
+  ordinals: ['primera', 'segunda', 'tercera', 'cuarta', 'quinta', 'sexta', 'séptima', 'octava'],
+  ferry: { board: 'toma el ferri', leave: 'baja del ferri' },
+  depart: 'empieza{road}',
+  road: { onto: 'hacia {name}', staying: 'para seguir por {name}', on: 'por {name}', towards: 'en dirección a {name}' },
+  arrive: {
+    ahead: { end: 'llegas a tu destino', stop: 'llegas a tu parada', named: 'llegas a {name}' },
+    listed: { end: 'llegada al destino', stop: 'llegada a la parada', named: 'llegada a {name}' },
+    reached: { end: 'has llegado a tu destino', stop: 'has llegado a tu parada', named: 'has llegado a {name}' },
+  },
+  side: { left: 'a la izquierda', right: 'a la derecha' },
+  inDistance: 'en {distance}, {clause}',
+  then: '{clause} y después {next}',
+  follow: { road: 'sigue por esta vía durante {distance}', named: 'sigue por {name} durante {distance}' },
+  distance: {
+    metre: '{n} metros',
+    kilometre: '{n} kilómetros',
+    yard: '{n} yardas',
+    mile: '{n} millas',
+    odd: {
+      '1 kilometre': 'un kilómetro',
+      '1.5 kilometre': 'un kilómetro y medio',
+      '0.25 mile': 'un cuarto de milla',
+      '0.5 mile': 'media milla',
+      '0.75 mile': 'tres cuartos de milla',
+      '1 mile': 'una milla',
+      '1.5 mile': 'una milla y media',
+    },
+  },
+  rerouted: { plain: 'nueva ruta', skipping: 'nueva ruta. Se salta {distance} del recorrido previsto' },
+  missedStop: { plain: 'te has saltado una parada', named: 'te has saltado {name}' },
+  hairpin: {
+    left: 'atención, curva muy cerrada a la izquierda',
+    right: 'atención, curva muy cerrada a la derecha',
+    plain: 'atención, curva muy cerrada',
+  },
+  viewpoint: { plain: 'hay un mirador', named: 'hay un mirador: {name}' },
+  lastFuel: {
+    fuel: 'gasolinera en {distance}. Es la última en {gap}',
+    charger: 'punto de recarga en {distance}. Es el último en {gap}',
+  },
+  notice: {
+    offRoute: 'estás fuera de la ruta',
+    backOnRoute: 'de nuevo en la ruta',
+    wrongWay: 'estás recorriendo la ruta hacia atrás',
+    gap: 'el track se interrumpe aquí. Dirígete al siguiente tramo',
+    unmatched: 'esta vía no está en el mapa. Sigue la línea',
+  },
+};

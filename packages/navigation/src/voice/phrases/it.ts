@@ -1,0 +1,83 @@
+import type { Phrasebook } from '../phrasebook';
+
+export const it: Phrasebook = {
+  turn: {
+    uturn: 'fai inversione appena possibile',
+    'sharp right': 'svolta tutto a destra{road}',
+    right: 'svolta a destra{road}',
+    'slight right': 'svolta leggermente a destra{road}',
+    straight: 'prosegui dritto{road}',
+    'slight left': 'svolta leggermente a sinistra{road}',
+    left: 'svolta a sinistra{road}',
+    'sharp left': 'svolta tutto a sinistra{road}',
+  },
+  endOfRoad: {
+    left: 'in fondo alla strada, svolta a sinistra{road}',
+    right: 'in fondo alla strada, svolta a destra{road}',
+  },
+  keep: { left: 'tieni la sinistra{road}', right: 'tieni la destra{road}' },
+  onRamp: {
+    left: 'prendi la rampa a sinistra{road}',
+    right: 'prendi la rampa a destra{road}',
+    straight: 'prendi la rampa{road}',
+  },
+  offRamp: {
+    left: 'prendi l’uscita a sinistra{road}',
+    right: 'prendi l’uscita a destra{road}',
+    straight: 'prendi l’uscita{road}',
+  },
+  merge: 'immettiti{road}',
+  roundabout: {
+    nth: 'alla rotonda, prendi la {nth} uscita{road}',
+    numbered: 'alla rotonda, prendi l’uscita {number}{road}',
+    enter: 'entra nella rotonda',
+    exit: 'esci dalla rotonda{road}',
+  },
+  ordinals: ['prima', 'seconda', 'terza', 'quarta', 'quinta', 'sesta', 'settima', 'ottava'],
+  ferry: { board: 'prendi il traghetto', leave: 'scendi dal traghetto' },
+  depart: 'parti{road}',
+  road: { onto: 'su {name}', staying: 'per restare su {name}', on: 'su {name}', towards: 'verso {name}' },
+  arrive: {
+    ahead: { end: 'arrivi a destinazione', stop: 'arrivi alla tua tappa', named: 'raggiungi {name}' },
+    listed: { end: 'arrivo a destinazione', stop: 'arrivo alla tappa', named: 'arrivo: {name}' },
+    reached: { end: 'sei a destinazione', stop: 'hai raggiunto la tua tappa', named: 'hai raggiunto {name}' },
+  },
+  side: { left: 'sulla sinistra', right: 'sulla destra' },
+  inDistance: 'tra {distance}, {clause}',
+  then: '{clause}, poi {next}',
+  follow: { road: 'segui la strada per {distance}', named: 'prosegui su {name} per {distance}' },
+  distance: {
+    metre: '{n} metri',
+    kilometre: '{n} chilometri',
+    yard: '{n} iarde',
+    mile: '{n} miglia',
+    odd: {
+      '1 kilometre': 'un chilometro',
+      '1.5 kilometre': 'un chilometro e mezzo',
+      '0.25 mile': 'un quarto di miglio',
+      '0.5 mile': 'mezzo miglio',
+      '0.75 mile': 'tre quarti di miglio',
+      '1 mile': 'un miglio',
+      '1.5 mile': 'un miglio e mezzo',
+    },
+  },
+  rerouted: { plain: 'nuovo percorso', skipping: 'nuovo percorso. Salta {distance} dell’itinerario previsto' },
+  missedStop: { plain: 'hai saltato una tappa', named: 'hai saltato {name}' },
+  hairpin: {
+    left: 'attenzione, tornante a sinistra',
+    right: 'attenzione, tornante a destra',
+    plain: 'attenzione, tornante',
+  },
+  viewpoint: { plain: 'c’è un belvedere', named: 'c’è un belvedere: {name}' },
+  lastFuel: {
+    fuel: 'distributore tra {distance}. È l’ultimo per {gap}',
+    charger: 'colonnina tra {distance}. È l’ultima per {gap}',
+  },
+  notice: {
+    offRoute: 'sei fuori percorso',
+    backOnRoute: 'di nuovo sul percorso',
+    wrongWay: 'stai tornando indietro lungo il percorso',
+    gap: 'la traccia si interrompe qui. Raggiungi il tratto successivo',
+    unmatched: 'questa strada non è sulla mappa. Segui la linea',
+  },
+};

@@ -1,0 +1,87 @@
+import type { Phrasebook } from '../phrasebook';
+
+export const nl: Phrasebook = {
+  turn: {
+    uturn: 'omkeren waar dat kan',
+    'sharp right': 'scherp rechts afslaan{road}',
+    right: 'rechts afslaan{road}',
+    'slight right': 'rechts afbuigen{road}',
+    straight: 'rechtdoor gaan{road}',
+    'slight left': 'links afbuigen{road}',
+    left: 'links afslaan{road}',
+    'sharp left': 'scherp links afslaan{road}',
+  },
+  endOfRoad: {
+    left: 'aan het einde van de weg links afslaan{road}',
+    right: 'aan het einde van de weg rechts afslaan{road}',
+  },
+  keep: { left: 'links aanhouden{road}', right: 'rechts aanhouden{road}' },
+  onRamp: {
+    left: 'links de oprit nemen{road}',
+    right: 'rechts de oprit nemen{road}',
+    straight: 'de oprit nemen{road}',
+  },
+  offRamp: {
+    left: 'links de afrit nemen{road}',
+    right: 'rechts de afrit nemen{road}',
+    straight: 'de afrit nemen{road}',
+  },
+  merge: 'invoegen{road}',
+  roundabout: {
+    nth: 'op de rotonde de {nth} afslag nemen{road}',
+    numbered: 'op de rotonde afslag {number} nemen{road}',
+    enter: 'de rotonde oprijden',
+    exit: 'de rotonde verlaten{road}',
+  },
+  ordinals: ['eerste', 'tweede', 'derde', 'vierde', 'vijfde', 'zesde', 'zevende', 'achtste'],
+  ferry: { board: 'de veerboot nemen', leave: 'de veerboot verlaten' },
+  depart: 'vertrek{road}',
+  road: { onto: 'naar {name}', staying: 'om op {name} te blijven', on: 'op {name}', towards: 'richting {name}' },
+  arrive: {
+    ahead: { end: 'ligt je bestemming', stop: 'ligt je tussenstop', named: 'ligt {name}' },
+    listed: { end: 'aankomst op je bestemming', stop: 'aankomst bij je tussenstop', named: 'aankomst bij {name}' },
+    reached: {
+      end: 'je hebt je bestemming bereikt',
+      stop: 'je hebt je tussenstop bereikt',
+      named: 'je hebt {name} bereikt',
+    },
+  },
+  side: { left: 'aan de linkerkant', right: 'aan de rechterkant' },
+  inDistance: 'over {distance} {clause}',
+  then: '{clause}, daarna {next}',
+  follow: { road: 'volg de weg {distance}', named: 'blijf {distance} op {name}' },
+  distance: {
+    metre: '{n} meter',
+    kilometre: '{n} kilometer',
+    yard: '{n} yard',
+    mile: '{n} mijl',
+    odd: {
+      '1 kilometre': 'één kilometer',
+      '1.5 kilometre': 'anderhalve kilometer',
+      '0.25 mile': 'een kwart mijl',
+      '0.5 mile': 'een halve mijl',
+      '0.75 mile': 'driekwart mijl',
+      '1 mile': 'één mijl',
+      '1.5 mile': 'anderhalve mijl',
+    },
+  },
+  rerouted: { plain: 'nieuwe route', skipping: 'nieuwe route. Die slaat {distance} van de geplande route over' },
+  missedStop: { plain: 'je hebt een tussenstop gemist', named: 'je hebt {name} gemist' },
+  hairpin: {
+    left: 'let op, haarspeldbocht naar links',
+    right: 'let op, haarspeldbocht naar rechts',
+    plain: 'let op, haarspeldbocht',
+  },
+  viewpoint: { plain: 'ligt een uitzichtpunt', named: 'ligt uitzichtpunt {name}' },
+  lastFuel: {
+    fuel: 'tankstation over {distance}. Daarna is er {gap} geen meer',
+    charger: 'laadpaal over {distance}. Daarna is er {gap} geen meer',
+  },
+  notice: {
+    offRoute: 'je bent van de route af',
+    backOnRoute: 'terug op de route',
+    wrongWay: 'je rijdt de route terug',
+    gap: 'de track is hier onderbroken. Rijd naar het volgende deel',
+    unmatched: 'deze weg staat niet op de kaart. Volg de lijn',
+  },
+};
