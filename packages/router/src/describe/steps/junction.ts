@@ -4,18 +4,20 @@ import { edgeHas, edgeZone, reverseOf, segmentOf, turnBetweenDeg } from '../../g
 import type { RoadGraph } from '../../graph/roadGraph';
 import { BANNED, type Trip } from '../../rules/trip';
 import { bearing, type Manoeuvre, modifierOf, STRAIGHT_DEG } from './manoeuvre';
-import { isNamed, isSameRoad } from './roads';
+import { isNamed, isSameRoad, shareName } from './roads';
 
 /** Up to here a road reads as going on, and beyond it as turning off. */
 const AHEAD_DEG = 45;
-/** Two roads that both go on and part by less than this make a fork. */
-const FORK_DEG = 45;
 /** Straighter by this much, a road is plainly the one that goes on. */
 const CLEARLY_DEG = 25;
+/** Between two roads of about one rank, the greater must also be this much the straighter. */
+const LEANING_DEG = 8;
+/** A smaller swerve past a no entry is only a traffic island. */
+const NO_ENTRY_DEG = 35;
 
 const classOf = (graph: RoadGraph, edge: number): number => graph.segmentClass[segmentOf(edge)];
 export const isLink = (graph: RoadGraph, edge: number): boolean => edgeHas(graph, edge, SegmentFlag.link);
-export const isFast = (graph: RoadGraph, edge: number): boolean => classOf(graph, edge) <= RoadClass.trunk;
+const isFast = (graph: RoadGraph, edge: number): boolean => classOf(graph, edge) <= RoadClass.trunk;
 
 /** How a road looks from the driving seat: 0 is a public road, 1 a service road, 2 a driveway or a track. */
 export function lowliness({ graph, vehicle }: Trip, edge: number): number {
@@ -27,38 +29,51 @@ export function lowliness({ graph, vehicle }: Trip, edge: number): number {
 export const mayEnter = (trip: Trip, from: number, edge: number): boolean =>
   roadAccess(trip.graph, edge, trip.vehicle) !== Access.closed && trip.nextState(from, edge, 0) !== BANNED;
 
-/** Whether a driver told nothing would take `to` rather than `rival`. */
+/** Whether a driver who was told nothing would take `to` rather than `rival`. */
 function outranks(graph: RoadGraph, from: number, to: number, rival: number): boolean {
-  const toDeg = Math.abs(turnBetweenDeg(graph, from, to));
-  const rivalDeg = Math.abs(turnBetweenDeg(graph, from, rival));
+  const toDeg = turnBetweenDeg(graph, from, to);
+  const rivalDeg = turnBetweenDeg(graph, from, rival);
+  const straighterByDeg = Math.abs(rivalDeg) - Math.abs(toDeg);
+  const classesAbove = classOf(graph, rival) - classOf(graph, to);
   const staysOnRoad = isSameRoad(graph, from, to);
-  const keepsClass = classOf(graph, to) <= classOf(graph, from) && (!isLink(graph, to) || isLink(graph, from));
-  const classesBelow = classOf(graph, rival) - classOf(graph, to);
+  const keepsClass = classOf(graph, to) <= classOf(graph, from);
 
-  if (toDeg > AHEAD_DEG) {
-    // Round a bend, the road goes on only if nothing else lies straighter ahead.
-    return rivalDeg > toDeg + CLEARLY_DEG && (staysOnRoad || classesBelow > 0) && keepsClass;
+  if (Math.abs(toDeg) > AHEAD_DEG) {
+    // Round a corner, the road goes on by itself only if every other way turns harder still.
+    return straighterByDeg > CLEARLY_DEG && keepsClass && !isLink(graph, to) && (staysOnRoad || classesAbove > 0);
   }
-  if (isLink(graph, rival) && !isLink(graph, to)) return true;
-  if (isLink(graph, to) && !isLink(graph, rival) && !isLink(graph, from)) return false;
-  if (!keepsClass && classesBelow < 0 && isSameRoad(graph, from, rival)) return false;
-  if (staysOnRoad && !isSameRoad(graph, from, rival) && classesBelow >= 0)
-    return classesBelow > 0 || toDeg < rivalDeg + CLEARLY_DEG;
-  if (keepsClass && classesBelow > 0 && toDeg < rivalDeg + CLEARLY_DEG) return true;
-  return rivalDeg > AHEAD_DEG
-    ? rivalDeg > toDeg + CLEARLY_DEG
-    : toDeg < 10 && rivalDeg > toDeg + CLEARLY_DEG && !isLink(graph, rival);
+  if (isLink(graph, to) !== isLink(graph, rival))
+    return isLink(graph, rival) || (isLink(graph, from) && straighterByDeg > CLEARLY_DEG);
+  if (classesAbove < 0 && isSameRoad(graph, from, rival)) return false;
+  if (straighterByDeg > CLEARLY_DEG && !(isLink(graph, to) && Math.abs(rivalDeg) < AHEAD_DEG)) return true;
+
+  // Neither is plainly straighter, so the road markings decide, and those follow the greater road.
+  if (classesAbove >= 2 && keepsClass) return straighterByDeg > -CLEARLY_DEG;
+  const isGreater =
+    (classesAbove === 1 && keepsClass) || (classesAbove === 0 && staysOnRoad && !isSameRoad(graph, from, rival));
+  return isGreater && straighterByDeg > LEANING_DEG && !isFast(graph, rival);
+}
+
+/** Whether another arm makes this a corner from one road into another, and not a bend with a side road. */
+function changesRoadAt(graph: RoadGraph, from: number, to: number, other: number): boolean {
+  if (classOf(graph, other) > classOf(graph, from) || shareName(graph, from, to)) return false;
+  if (isSameRoad(graph, from, to))
+    return shareName(graph, other, to) && Math.abs(turnBetweenDeg(graph, from, other)) > 90;
+  const looksAlike = !isNamed(graph, from) && !isNamed(graph, to) && classOf(graph, from) === classOf(graph, to);
+  return !looksAlike || Math.abs(turnBetweenDeg(graph, from, to)) > AHEAD_DEG;
 }
 
 /** What the other roads at a junction look like to a driver who goes from one edge into the next. */
 interface Outlook {
-  /** The road, if any, that the driver might take by mistake. */
+  /** The road that the driver is most likely to take by mistake. */
   rival: number | undefined;
-  hasOtherRoads: boolean;
-  hasRoadAhead: boolean;
-  hasRoadOpposite: boolean;
-  /** The road that a slip road runs into, arriving from behind. */
+  /** A road that comes up from behind and goes on as the one taken. */
   joined: number | undefined;
+  hasRoadAhead: boolean;
+  /** A one-way street lies straighter ahead, and against the driver. */
+  hasNoEntryAhead: boolean;
+  hasRoadOpposite: boolean;
+  changesRoad: boolean;
 }
 
 function lookAround(trip: Trip, from: number, to: number): Outlook {
@@ -68,10 +83,11 @@ function lookAround(trip: Trip, from: number, to: number): Outlook {
   const ownLowliness = Math.max(lowliness(trip, from), lowliness(trip, to));
   const outlook: Outlook = {
     rival: undefined,
-    hasOtherRoads: false,
-    hasRoadAhead: false,
-    hasRoadOpposite: false,
     joined: undefined,
+    hasRoadAhead: false,
+    hasNoEntryAhead: false,
+    hasRoadOpposite: false,
+    changesRoad: false,
   };
   let rivalApartDeg = Infinity;
   for (let arm = graph.nodeFirstArm[node]; arm < graph.nodeFirstArm[node + 1]; arm++) {
@@ -80,10 +96,16 @@ function lookAround(trip: Trip, from: number, to: number): Outlook {
     const armDeg = turnBetweenDeg(graph, from, edge);
     if (Math.abs(armDeg) <= AHEAD_DEG) outlook.hasRoadAhead = true;
     if (lowliness(trip, edge) > ownLowliness) continue;
-    outlook.hasOtherRoads = true;
     if (armDeg * turnDeg < 0 && Math.abs(armDeg) > AHEAD_DEG) outlook.hasRoadOpposite = true;
+    if (Math.abs(turnDeg) >= STRAIGHT_DEG && !outlook.changesRoad)
+      outlook.changesRoad = changesRoadAt(graph, from, to, edge);
     if (!mayEnter(trip, from, edge)) {
-      if (!isLink(graph, edge) && Math.abs(armDeg) > 90) outlook.joined = edge;
+      if (Math.abs(armDeg) < Math.abs(turnDeg) - CLEARLY_DEG / 2) outlook.hasNoEntryAhead = true;
+      // Where the driver's own road goes on as a no entry, it looks like the way to go.
+      const isOwnRoad =
+        Math.abs(armDeg) < Math.abs(turnDeg) && isSameRoad(graph, from, edge) && !isSameRoad(graph, from, to);
+      if (isOwnRoad) outlook.rival ??= edge;
+      if (Math.abs(armDeg) > 90 && !isLink(graph, edge)) outlook.joined = edge;
     } else if (Math.abs(armDeg - turnDeg) < rivalApartDeg && !outranks(graph, from, to, edge)) {
       outlook.rival = edge;
       rivalApartDeg = Math.abs(armDeg - turnDeg);
@@ -97,35 +119,30 @@ export function manoeuvreAt(trip: Trip, from: number, to: number): Manoeuvre | u
   const { graph } = trip;
   const turnDeg = turnBetweenDeg(graph, from, to);
   const goesOn = Math.abs(turnDeg) <= AHEAD_DEG;
-  const { rival, hasOtherRoads, hasRoadAhead, hasRoadOpposite, joined } = lookAround(trip, from, to);
-  if (!hasOtherRoads) return undefined;
+  const { rival, joined, hasRoadAhead, hasNoEntryAhead, hasRoadOpposite, changesRoad } = lookAround(trip, from, to);
 
   if (rival === undefined) {
-    if (goesOn && joined !== undefined && isLink(graph, from) && !isLink(graph, to) && isFast(graph, to)) {
+    if (goesOn && isLink(graph, from) && isFast(graph, to)) {
+      if (joined === undefined || isLink(graph, to)) return undefined;
       return { type: 'merge', modifier: bearing(turnBetweenDeg(graph, from, joined) > 0) };
     }
-    // A turn that is the only way to go is still told, where it is a corner into another road.
-    const isBend = isSameRoad(graph, from, to) || (!isNamed(graph, from) && !isNamed(graph, to) && !hasRoadOpposite);
-    if (goesOn || isBend) return undefined;
+    // With no choice to make, a turn is still told where it is a corner into another road, or away from a no entry.
+    if (!changesRoad && !(hasNoEntryAhead && Math.abs(turnDeg) > NO_ENTRY_DEG)) return undefined;
   }
 
-  const rivalDeg = rival === undefined ? Infinity : turnBetweenDeg(graph, from, rival);
-  const isFork = goesOn && Math.abs(rivalDeg - turnDeg) < FORK_DEG;
-  const forkSide = rivalDeg === turnDeg ? edgeZone(graph, to).drivingSide === 'right' : turnDeg > rivalDeg;
-  const modifier = isFork ? bearing(forkSide) : modifierOf(turnDeg);
+  const rivalDeg = rival === undefined ? undefined : turnBetweenDeg(graph, from, rival);
+  const isFork = goesOn && rivalDeg !== undefined && Math.abs(rivalDeg) <= AHEAD_DEG;
+  const keepsRight = turnDeg === rivalDeg ? edgeZone(graph, to).drivingSide === 'right' : turnDeg > (rivalDeg ?? 0);
+  const modifier = isFork ? bearing(keepsRight) : modifierOf(turnDeg);
   if (isLink(graph, to) && !isLink(graph, from) && isFast(graph, to)) {
-    const type = isFast(graph, from) ? 'off ramp' : 'on ramp';
-    return { type, modifier: type === 'off ramp' && modifier === 'straight' ? bearing(forkSide) : modifier };
+    if (!isFast(graph, from)) return { type: 'on ramp', modifier };
+    // Where the carriageway itself ends in two slip roads, neither is an exit.
+    if (rival === undefined || !isLink(graph, rival))
+      return { type: 'off ramp', modifier: goesOn ? bearing(keepsRight) : modifier };
   }
   if (isFork) return { type: 'fork', modifier };
-  if (
-    Math.abs(turnDeg) >= STRAIGHT_DEG &&
-    !hasRoadAhead &&
-    hasRoadOpposite &&
-    !goesOn &&
-    !isSameRoad(graph, from, to)
-  ) {
+  if (isSameRoad(graph, from, to)) return { type: 'continue', modifier };
+  if (!goesOn && !hasRoadAhead && hasRoadOpposite)
     return { type: 'end of road', modifier: turnDeg > 0 ? 'right' : 'left' };
-  }
-  return { type: isSameRoad(graph, from, to) ? 'continue' : 'turn', modifier };
+  return { type: 'turn', modifier };
 }

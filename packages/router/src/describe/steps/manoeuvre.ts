@@ -3,7 +3,7 @@ import type { Step } from '@scenic/core/routing/directions';
 export type Modifier = NonNullable<Step['modifier']>;
 export type Manoeuvre = Pick<Step, 'type' | 'modifier'>;
 
-export const STRAIGHT_DEG = 20;
+export const STRAIGHT_DEG = 18;
 const SLIGHT_DEG = 50;
 const SHARP_DEG = 135;
 

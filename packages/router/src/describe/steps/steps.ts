@@ -19,6 +19,9 @@ const CENTRAL_RESERVE_M = 35;
 /** A slip road up to this long is announced by the name of the road that it leads to. */
 const SLIP_ROAD_M = 1500;
 
+/** The instruction that led onto a slip road this short also covers the merge at its end. */
+const SHORT_SLIP_ROAD_M = 400;
+
 /** Walks a course from junction to junction, and writes down what a driver must be told. */
 class StepWriter {
   readonly steps: Step[] = [];
@@ -95,18 +98,15 @@ class StepWriter {
     if (!manoeuvre) return;
     const turnDeg = Math.round(turnBetweenDeg(graph, from, to));
     const before = steps[steps.length - 1];
+    const sinceM = pieceAtM(this.trace, piece) - before.atM;
     const isBack = Math.abs((before.turnDeg ?? 0) + turnDeg) > 150 && before.exit === undefined;
-    if (
-      isBack &&
-      this.turnedFrom !== NO_EDGE &&
-      pieceAtM(this.trace, piece) - before.atM < CENTRAL_RESERVE_M &&
-      isSameRoad(graph, this.turnedFrom, to)
-    ) {
+    if (isBack && this.turnedFrom !== NO_EDGE && sinceM < CENTRAL_RESERVE_M && isSameRoad(graph, this.turnedFrom, to)) {
       steps.pop();
       const { atM, location } = before;
       Object.assign(this.turnRound(piece, to), { atM, location });
       return;
     }
+    if (manoeuvre.type === 'merge' && before.type !== 'depart' && sinceM < SHORT_SLIP_ROAD_M) return;
     const step = this.add(manoeuvre, piece);
     step.turnDeg = turnDeg;
     label(graph, step, manoeuvre.type === 'off ramp' ? to : this.roadLedTo(piece), to);
