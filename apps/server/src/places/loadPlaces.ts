@@ -7,7 +7,8 @@ import { wordsOf } from '@scenic/core/places/words';
 import { importanceOf, type PlaceRow, PLACES_FILE, type VenueRow, VENUES_FILE } from '@scenic/map-import';
 import { sql } from 'kysely';
 import type { Db } from '../db/schema';
-import { isStarter, type MapBuild } from '../maps/builds';
+import type { MapBuild } from '../maps/builds';
+import { isFromStarter } from '../maps/mapSource';
 import { packagePath } from '../packageFiles';
 import { termsOf, whereaboutsOf } from './search/terms';
 
@@ -76,7 +77,7 @@ export async function loadPlaces(db: Db, build: MapBuild): Promise<void> {
   const file = (name: string) => path.join(build.folder, name);
   for await (const places of batchesOf<PlaceRow>(file(PLACES_FILE))) await insertPlaces(db, build.id, places);
   for await (const venues of batchesOf<VenueRow>(file(VENUES_FILE))) await insertVenues(db, build.id, venues);
-  if (isStarter(build.sources)) await insertPlaces(db, build.id, await starterViewpoints(build));
+  if (build.sources.some(isFromStarter)) await insertPlaces(db, build.id, await starterViewpoints(build));
   // The embedded database has no autovacuum to merge new index entries or to tell the planner about the rows.
   await sql`select gin_clean_pending_list('places_by_terms')`.execute(db);
   await sql`analyze places (build_id, kind, point), place_words, venues`.execute(db);
