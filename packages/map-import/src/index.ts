@@ -1,2 +1,3 @@
 export { importanceOf } from './places/kinds';
 export * from './places/rows';
+export * from './buildMap';
