@@ -2,6 +2,7 @@ import type { Fix } from '@scenic/core/geo/fix';
 import type { LatLng } from '@scenic/core/geo/latLng';
 import { chromiumPath } from '@scenic/core/testing/needs';
 import { type Browser, type BrowserContextOptions, chromium } from 'playwright-core';
+import accountStrings from '../../apps/mobile/src/account/strings';
 import { installFakeDevice } from './fakeDevice.js';
 
 export interface PhoneOptions extends BrowserContextOptions {
@@ -9,6 +10,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   permission?: 'granted' | 'denied' | 'prompt';
   /** Where the page's clock starts. It runs on from there. */
   time?: Date;
+  /** Leaves Welcome on the screen. Otherwise the driver taps "Look around first" when it shows. */
+  staysOnWelcome?: boolean;
 }
 
 export const launchBrowser = () =>
@@ -16,7 +19,7 @@ export const launchBrowser = () =>
 
 /** One driver's browser, at phone size, with a fake GPS and voice. */
 export async function newPhone(browser: Browser, url: string, options: PhoneOptions = {}) {
-  const { position, permission = position ? 'granted' : 'prompt', time, ...contextOptions } = options;
+  const { position, permission = position ? 'granted' : 'prompt', time, staysOnWelcome, ...contextOptions } = options;
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: 'en-IE',
@@ -29,6 +32,14 @@ export async function newPhone(browser: Browser, url: string, options: PhoneOpti
   if (time) await context.clock.setSystemTime(time);
 
   const page = await context.newPage();
+  if (!staysOnWelcome) {
+    const lookAround = new RegExp(
+      Object.values(accountStrings)
+        .map((strings) => strings.lookAround)
+        .join('|'),
+    );
+    await page.addLocatorHandler(page.getByRole('button', { name: lookAround }), (button) => button.click());
+  }
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {

@@ -1,22 +1,32 @@
+import account from '../account/strings';
+import comments from '../comments/strings';
 import device from '../device/strings';
 import discover from '../discover/strings';
+import library from '../library/strings';
+import opinions from '../opinions/strings';
 import pitstops from '../pitstops/strings';
 import places from '../places/strings';
 import planner from '../planner/strings';
 import route from '../route/strings';
 import settings from '../settings/strings';
+import suggestions from '../suggestions/strings';
 import common from './strings';
 
 /** Each feature keeps its strings in its own `strings` folder. Its name here is the first part of its keys. */
 export const FEATURE_STRINGS = {
+  account,
+  comments,
   common,
   device,
   discover,
+  library,
+  opinions,
   pitstops,
   places,
   planner,
   route,
   settings,
+  suggestions,
 };
 
 type Features = typeof FEATURE_STRINGS;

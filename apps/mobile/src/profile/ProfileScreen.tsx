@@ -4,13 +4,18 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useProfile } from '../account/accountStore';
+import { GuestInvitation } from '../account/GuestInvitation';
+import { MyRoutes } from '../library/MyRoutes';
 import { useSettings } from '../settings/settingsStore';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const profile = useProfile();
   const { vehicleType, fuelType, drivingStyle } = useSettings();
   const summary = [
     t(`settings.vehicle.${vehicleType}`),
@@ -18,7 +23,8 @@ export function ProfileScreen(): ReactNode {
     t(`settings.style.${drivingStyle}`),
   ];
   return (
-    <Screen isTab title={t('common.tabs.profile')}>
+    <Screen isTab title={profile?.displayName ?? t('common.tabs.profile')}>
+      {!profile && <GuestInvitation />}
       <View>
         <ListRow
           opens
@@ -34,6 +40,11 @@ export function ProfileScreen(): ReactNode {
           onPress={() => navigation.navigate('Credits')}
         />
       </View>
+      {profile && (
+        <Section title={t('library.title')}>
+          <MyRoutes />
+        </Section>
+      )}
     </Screen>
   );
 }

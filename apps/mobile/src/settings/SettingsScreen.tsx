@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountSettings, IdentitySettings } from '../account/AccountSettings';
+import { useProfile } from '../account/accountStore';
 import { space } from '../theme/tokens';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
@@ -8,8 +10,10 @@ import { FuelFields } from './FuelFields';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const profile = useProfile();
   return (
     <Screen title={t('settings.title')}>
+      {profile && <IdentitySettings profile={profile} />}
       <Section title={t('settings.sections.display')} gap={space.lg}>
         <LanguageField />
         <UnitsField />
@@ -23,6 +27,7 @@ export function SettingsScreen(): ReactNode {
         <DrivingStyleField />
         <RoadPrefsField />
       </Section>
+      {profile && <AccountSettings profile={profile} />}
     </Screen>
   );
 }

@@ -1,4 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { restoreSession } from '../account/session';
+import { reportCrash } from '../crashes/reportCrash';
+import { onUncaughtError } from '../crashes/uncaught';
+import { followFlags } from '../flags/flagsStore';
 import { i18n } from '../i18n/i18n';
 import { keptStoresLoaded, onKeepFailed } from '../storage/keptStore';
 import { loadFonts } from '../theme/fonts';
@@ -6,12 +10,19 @@ import { toast } from '../ui/toast';
 import { Providers } from './Providers';
 import { RootNavigator } from './RootNavigator';
 
+async function startServices(): Promise<void> {
+  await keptStoresLoaded();
+  onUncaughtError(reportCrash);
+  await restoreSession();
+  followFlags();
+}
+
 export function App(): ReactNode {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
     // A font that fails to load leaves the system's own, which is no reason not to start.
-    void Promise.allSettled([loadFonts(), keptStoresLoaded()]).then(() => setReady(true));
+    void Promise.allSettled([loadFonts(), startServices()]).then(() => setReady(true));
     return onKeepFailed(() => toast(i18n.t('common.keepFailed')));
   }, []);
 

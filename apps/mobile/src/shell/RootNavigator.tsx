@@ -1,11 +1,16 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { useAccount } from '../account/accountStore';
+import { showWelcomeIfDue } from '../account/welcomeFlow';
+import { WelcomeScreen } from '../account/WelcomeScreen';
 import { CreditsScreen } from '../settings/CreditsScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { SuggestionsScreen } from '../suggestions/SuggestionsScreen';
 import { useTheme } from '../theme/theme';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { linking } from './linking';
+import { navigationRef } from './navigationRef';
 import type { StackParams } from './screens';
 import { Tabs } from './Tabs';
 
@@ -22,8 +27,15 @@ function useNavigationTheme(): NavigationTheme {
 }
 
 export function RootNavigator(): ReactNode {
+  useEffect(
+    () => useAccount.subscribe((now, before) => now.welcomeFor && !before.welcomeFor && showWelcomeIfDue()),
+    [],
+  );
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={showWelcomeIfDue}
+      onStateChange={showWelcomeIfDue}
       linking={linking}
       theme={useNavigationTheme()}
       documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · ${PRODUCT}` : PRODUCT) }}
@@ -33,6 +45,8 @@ export function RootNavigator(): ReactNode {
         screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
       </Stack.Navigator>

@@ -15,6 +15,8 @@ export const linking: LinkingOptions<StackParams> = {
     screens: {
       Tabs: { screens: { Discover: '', Planner: 'planner', Profile: 'profile' } },
       Route: 'routes/:id',
+      Welcome: 'welcome',
+      Suggestions: 'suggestions',
       Settings: 'settings',
       Credits: 'credits',
     },

@@ -10,6 +10,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Route: { id: string };
   Navigation: undefined;
+  Welcome: undefined;
+  Suggestions: undefined;
   Settings: undefined;
   Credits: undefined;
 };

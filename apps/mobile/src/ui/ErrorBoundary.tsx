@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { reportCrash } from '../crashes/reportCrash';
 import { makeStyles } from '../theme/theme';
 import { Notice } from './Notice';
 
@@ -17,6 +18,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasCrashed: b
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: Error) {
+    reportCrash(error);
   }
 
   override render() {

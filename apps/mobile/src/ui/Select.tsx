@@ -1,5 +1,7 @@
+import { wordsOf } from '@scenic/core/places/words';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
@@ -7,9 +9,12 @@ import { Field } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import type { Option } from './option';
+import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const SEARCH_FROM = 20;
 
 interface SelectProps<Value> {
   label: string;
@@ -43,10 +48,16 @@ export function ChoiceSheet<Value extends string>({
   onChange,
   onClose,
 }: SelectProps<Value> & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const isLong = options.length > SEARCH_FROM;
+  const folded = (text: string) => wordsOf(text).join(' ');
+  const matching = options.filter((option) => folded(option.label).includes(folded(typed)));
+  const search = isLong && <SearchField label={t('common.search')} value={typed} onChangeText={setTyped} />;
   return (
-    <Sheet title={label} onClose={onClose}>
+    <Sheet title={label} tall={isLong} header={search} onClose={onClose}>
       <View role="radiogroup" aria-label={label}>
-        {options.map((option) => (
+        {matching.map((option) => (
           <ListRow
             key={option.value}
             title={option.label}

@@ -7,7 +7,8 @@ import { DIFFICULTIES, RoadTypesSchema } from '../routing/options';
 
 export const RouteIdSchema = v.pipe(v.string(), v.regex(/^[a-z0-9-]{1,80}$/, 'Expected a route id'));
 
-export const RouteNameSchema = typedLine({ min: 3, max: 80 });
+export const ROUTE_NAME_LENGTH = { min: 3, max: 80 } as const;
+export const RouteNameSchema = typedLine(ROUTE_NAME_LENGTH);
 
 const Month = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(12));
 

@@ -1,11 +1,12 @@
 import type { Page } from '../api/paging';
 import type { Settings } from '../profile/settings';
-import type { RouteQuery } from '../routes/contract';
+import type { RouteQuery as AnyRouteQuery } from '../routes/contract';
 import type { RouteSummary } from '../routes/route';
 import { MAX_SUGGESTIONS, type Suggestion, type SuggestionQuery } from './contract';
 import { type Reader, type Reason, wordReason } from './reasons';
 
-export type ListRoutes = (query: RouteQuery) => Promise<Page<RouteSummary>>;
+type RouteQuery = Omit<AnyRouteQuery, 'bounds'>;
+type ListRoutes = (query: RouteQuery) => Promise<Page<RouteSummary>>;
 type Driver = Reader & Pick<Settings, 'roadPrefs'>;
 
 const MAX_PAGES = 10;

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { queries } from '../api/client';
+import { byCursor } from '../api/paging';
+import { RouteCard, THUMBNAIL_SIZE } from '../discover/RouteCard';
+import { space } from '../theme/tokens';
+import { Button } from '../ui/Button';
+import { FailureNotice, Notice } from '../ui/Notice';
+import { ListSkeleton } from '../ui/Skeleton';
+
+export function MyRoutes(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const {
+    data: routes,
+    error,
+    refetch,
+    hasNextPage,
+    fetchNextPage,
+    isFetchingNextPage,
+  } = useInfiniteQuery(
+    queries.library.list.infiniteOptions({ input: (cursor: string | undefined) => ({ cursor }), ...byCursor }),
+  );
+  if (!routes)
+    return error ? (
+      <FailureNotice error={error} onRetry={refetch} />
+    ) : (
+      <ListSkeleton rows={2} pictureSize={THUMBNAIL_SIZE} />
+    );
+  const items = routes.pages.flatMap((page) => page.items);
+  if (items.length === 0) {
+    const plan = {
+      label: t('library.empty.action'),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Planner' }),
+    };
+    return <Notice icon={Bookmark} title={t('library.empty.title')} text={t('library.empty.text')} action={plan} />;
+  }
+  return (
+    <>
+      <View style={styles.cards}>
+        {items.map((route) => (
+          <RouteCard key={route.id} route={route} mark={t(route.isPublic ? 'library.public' : 'library.private')} />
+        ))}
+      </View>
+      {hasNextPage && <Button label={t('common.showMore')} busy={isFetchingNextPage} onPress={fetchNextPage} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { marginHorizontal: -space.lg } });
