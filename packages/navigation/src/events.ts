@@ -1,8 +1,9 @@
 import type { Fix } from '@scenic/core/geo/fix';
 import type { Span, Waypoint } from '@scenic/core/routing/directions';
 import type { RerouteRequest } from '@scenic/core/routing/requests';
+import type { RerouteFailure } from './failure';
 import type { GuidedDirections } from './route/route';
-import type { NavSettings, RerouteFailure } from './state';
+import type { NavSettings } from './state';
 import type { Sentence } from './voice/sentence';
 
 /** The answers to an `Offer`, and `fastest`, which is always on offer. */

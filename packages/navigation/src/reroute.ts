@@ -3,9 +3,10 @@ import { distanceM } from '@scenic/core/geo/measure';
 import type { RerouteRequest } from '@scenic/core/routing/requests';
 import type { Draft } from './draft';
 import type { NavEvent } from './events';
+import type { RerouteFailure } from './failure';
 import { type GuidedDirections, prepareRoute, roadBetweenM, type Route, sharedEndM } from './route/route';
 import { OFF_ROUTE } from './rules';
-import { freshProgress, type NavState, type RerouteFailure, type WayBack } from './state';
+import { freshProgress, type NavState, type WayBack } from './state';
 import { certainlyAt } from './track/match';
 
 const ASK_AGAIN = { afterM: 100, afterMs: 15_000 };

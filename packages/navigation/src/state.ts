@@ -2,6 +2,7 @@ import type { LatLng } from '@scenic/core/geo/latLng';
 import type { RefuelCategory } from '@scenic/core/places/place';
 import type { Units } from '@scenic/core/profile/settings';
 import type { RoutedWaypoint, Span } from '@scenic/core/routing/directions';
+import type { RerouteFailure } from './failure';
 import { type GuidedDirections, prepareRoute, type Route } from './route/route';
 import type { Guess } from './track/match';
 import { type Motion, STANDSTILL } from './track/motion';
@@ -12,8 +13,6 @@ export interface NavSettings {
   readonly warnsOfHairpins: boolean;
   readonly warnsOfViewpoints: boolean;
 }
-
-export type RerouteFailure = 'offline' | 'timeout' | 'unavailable' | 'noRoute' | 'outsideMap';
 
 export interface Deviation {
   /** `nearStart` and `far`: the line was never reached. `gap`: an imported track jumps. */

@@ -3,10 +3,13 @@ import { Refusal } from '@scenic/core/api/errors';
 import { Command } from 'commander';
 import { version } from '../../../../package.json';
 import { flagsCommand } from './flags';
+import { mapsCommand } from './maps';
+import { loopCommand, routeCommand } from './route';
+import { replayCommand } from './replay';
 import { serveCommand } from './serve';
 
 /** Each loads its heavy modules inside its action, so that `--help` and the other commands start quickly. */
-const COMMANDS = [serveCommand, flagsCommand];
+const COMMANDS = [serveCommand, mapsCommand, routeCommand, loopCommand, replayCommand, flagsCommand];
 
 const program = new Command('scenic').description('Finds beautiful roads and guides you along them.').version(version);
 for (const command of COMMANDS) program.addCommand(command());

@@ -48,7 +48,7 @@ export function prepareRoute(directions: GuidedDirections): Route {
   const steps = [...directions.steps];
   if (steps.at(-1)?.type !== 'arrive') steps.push({ type: 'arrive', ...finish });
   const arrivals = steps.filter(({ type }) => type === 'arrive');
-  const waypoints = directions.waypoints?.length
+  const waypoints: RoutedWaypoint[] = directions.waypoints?.length
     ? directions.waypoints
     : [start, ...arrivals.map(({ location, name, atM }) => ({ ...location, name, atM }))];
 

@@ -10,7 +10,7 @@ import { deviate, endDeviation, lookForLine } from './rejoin';
 /** From closer than this, the driver is simply led to the start. */
 const NEAR_START_M = 500;
 /** More than noise or a three-point turn, and the same forward again to be forgiven. */
-const WRONG_WAY = { afterM: 80, forgivenAfterM: 30, barrierAheadM: 30 };
+const WRONG_WAY = { afterM: 80, forgivenAfterM: 30 };
 
 function approachLine(draft: Draft, { fix }: Move): void {
   const { state } = draft;
@@ -49,7 +49,7 @@ function watchDirection(draft: Draft, advanceM: number, move: Move): void {
   const turnedAtM = state.alongM + backwardM;
   // A driver who set off the wrong way has met no barrier, and only needs turning round.
   if (turnedAtM - state.joinedAtM < WRONG_WAY.afterM) return;
-  state.blockedAtM = turnedAtM + WRONG_WAY.barrierAheadM;
+  state.blockedAtM = turnedAtM;
   state.offer = { type: 'wayRound' };
 }
 

@@ -26,6 +26,8 @@ const WINDOW = { behindM: 100, aheadM: 200, topMps: 60, unseenDetourM: 3000 };
 /** After this long without a fix, speed says little about the distance driven. */
 const SILENCE_S = 15;
 const LEAST_NOISE_M = 10;
+/** GPS error drifts, so fixes closer in time than this repeat each other's evidence. */
+const DRIFT_S = 3;
 const START = { nearM: 60, withinM: 300, loopEndsApartM: 500, loopTailM: 1000, tailM: 100 };
 
 export const certainlyAt = (alongM: number): Guess[] => [{ alongM, cost: 0, ignoredFixes: 0 }];
@@ -87,7 +89,7 @@ export function matchMove(route: Route, before: readonly Guess[], move: Move): {
       alongM: approach.alongM,
       ignoredFixes: 0,
       cost:
-        offsetCost(approach, move.fix) +
+        offsetCost(approach, move.fix) * Math.min(1, Math.max(1, move.seconds) / DRIFT_S) +
         Math.min(...before.map(({ alongM, cost }) => cost + advanceCost(approach.alongM - alongM, move))),
     }));
 
