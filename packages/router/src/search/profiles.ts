@@ -1,5 +1,6 @@
 import { RoadClass, SegmentFlag } from '../graph/attributes';
 import type { RoadGraph } from '../graph/roadGraph';
+import { scenicCostFactor } from '../scenic/scenicCost';
 
 /** How many times its driving time an edge costs. It is asked once, at import, and the answer is stored. */
 export type CostFactor = (graph: RoadGraph, edge: number) => number;
@@ -12,28 +13,41 @@ export const throughTrafficFactor: CostFactor = ({ segmentClass, segmentFlags },
   return roadClass === RoadClass.residential ? 1.1 : 1.6;
 };
 
-/** Each profile has its own customised hierarchy in the graph file, at about 40 bytes a junction. */
+/** Each profile has its own customised hierarchy in the graph file, at about 50 bytes a junction. */
 export const COST_PROFILES = {
   fastest: throughTrafficFactor,
+  scenic: scenicCostFactor,
 } satisfies Record<string, CostFactor>;
 
 export type ProfileName = keyof typeof COST_PROFILES;
 export const PROFILE_NAMES = Object.keys(COST_PROFILES) as ProfileName[];
 
+/** The arcs of the hierarchy that matter for one cost in one direction, each listed at its lower node. */
+export interface Ladder {
+  readonly nodeFirstRung: Uint32Array;
+  readonly rungToNode: Uint32Array;
+  readonly rungCost: Float32Array;
+}
+
 export interface ProfileCosts {
   /** Of driving the whole of a plain edge. */
   readonly edgeCost: Float32Array;
-  /** Lower bounds for any trip, along each arc of the hierarchy and against it. */
-  readonly arcUpCost: Float32Array;
-  readonly arcDownCost: Float32Array;
+  /** Lower bounds for any trip: from each node to higher ones, and from higher ones to it. */
+  readonly up: Ladder;
+  readonly down: Ladder;
 }
 
 export function profileCosts(graph: RoadGraph, profile: ProfileName): ProfileCosts {
   const index = PROFILE_NAMES.indexOf(profile);
-  const runOf = (column: Float32Array, rows: number) => column.subarray(index * rows, (index + 1) * rows);
+  const { nodeCount, edgeToNode, profileEdgeCost, ladderFirstRung, rungToNode, rungCost } = graph;
+  const ladder = (run: number): Ladder => ({
+    nodeFirstRung: ladderFirstRung.subarray(run * nodeCount, (run + 1) * nodeCount + 1),
+    rungToNode,
+    rungCost,
+  });
   return {
-    edgeCost: runOf(graph.profileEdgeCost, graph.edgeToNode.length),
-    arcUpCost: runOf(graph.profileArcUpCost, graph.arcToNode.length),
-    arcDownCost: runOf(graph.profileArcDownCost, graph.arcToNode.length),
+    edgeCost: profileEdgeCost.subarray(index * edgeToNode.length, (index + 1) * edgeToNode.length),
+    up: ladder(2 * index),
+    down: ladder(2 * index + 1),
   };
 }

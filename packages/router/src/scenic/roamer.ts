@@ -1,0 +1,140 @@
+import { haversineM } from '@scenic/core/geo/measure';
+import { edgeLengthM, latLngOnEdge } from '../graph/edges';
+import { E7, type RoadGraph } from '../graph/roadGraph';
+import type { Tier } from '../graph/scenery';
+import { HierarchyBound } from '../hierarchy/hierarchyBound';
+import type { Trip } from '../rules/trip';
+import { drivenM, type EdgePoint, type Leg } from '../search/path';
+import type { Pathfinder } from '../search/pathfinder';
+import { firstFault } from './legality';
+import { directionMark, Mark, Marks, ON_STRETCH } from './marks';
+import { type Area, type Gauge, Network } from './network';
+import { spendOf } from './stretches';
+import { Sweep } from './sweep';
+import type { Taste } from './taste';
+
+/** What stays the same while one route is improved. */
+export interface Outing {
+  readonly trip: Trip;
+  readonly taste: Taste;
+  readonly gauge: Gauge;
+  readonly leastTier: Tier;
+  /** The joy that a unit of the gauge has to buy. */
+  readonly price: number;
+  /** Whether the route may set off, and arrive, in the other direction. */
+  readonly hasFreeEnds: boolean;
+  /** Earlier answers to the same request, whose roads please less. */
+  readonly offered?: readonly Leg[];
+}
+
+export interface Wish {
+  readonly limit: number;
+  /** The highest wins, be it the stretch as it is. */
+  readonly rate: (joy: number, spend: number) => number;
+}
+
+const BACK_STREETS_WITHIN_M = 350;
+/** The sweep knows of closures only roughly, and nothing of restrictions via ways: a fault is barred and it runs again. */
+const MOST_TRIES = 3;
+
+/** Improves routes, a stretch at a time. It keeps its working memory, so each thread needs its own. */
+export class Roamer {
+  readonly graph: RoadGraph;
+  readonly hierarchy: HierarchyBound;
+  private readonly marks: Marks;
+  private readonly network: Network;
+  private readonly sweep: Sweep;
+
+  constructor(readonly finder: Pathfinder) {
+    this.graph = finder.graph;
+    this.hierarchy = new HierarchyBound(this.graph);
+    this.marks = new Marks(this.graph.segmentCount);
+    this.network = new Network(this.graph, this.marks);
+    this.sweep = new Sweep(this.network);
+  }
+
+  /** The best replacement for one of a route's stretches. It is legal, within the limit, and repeats no other road. */
+  improve(outing: Outing, stretches: readonly Leg[], index: number, { limit, rate }: Wish): Leg {
+    const { graph, network, sweep, marks } = this;
+    const stretch = stretches[index];
+    if (stretch.edges.length < 2) return stretch;
+    this.mark(outing, stretches, index);
+    const area = this.areaOf(outing, stretches, index, limit);
+
+    for (let tries = 0; tries < MOST_TRIES; tries++) {
+      network.cover(area);
+      const asItIs = rate(this.joyOf(outing.taste, stretch), spendOf(graph, [stretch], outing.gauge));
+      const outcomes = sweep.run(limit, outing.price).filter(({ joy, spend }) => rate(joy, spend) > asItIs);
+      if (outcomes.length === 0) break;
+      const edges = sweep.edgesOf(outcomes.reduce((a, b) => (rate(b.joy, b.spend) > rate(a.joy, a.spend) ? b : a)));
+      const atM = (points: readonly EdgePoint[], end?: number) => points.find(({ edge }) => edge === end)!.atM;
+      const better = { edges, startM: atM(area.from, edges[0]), endM: atM(area.to, edges.at(-1)) };
+
+      const fault = firstFault(outing.trip, stretches.with(index, better));
+      if (!fault) return spendOf(graph, [better], outing.gauge) <= limit ? better : stretch;
+      const upToFault = fault.leg === index ? edges.slice(0, fault.index + 1) : edges;
+      const culprit = upToFault.findLast((edge) => !(marks.bits[edge >> 1] & ON_STRETCH));
+      if (culprit === undefined) break;
+      marks.set(culprit >> 1, Mark.barred);
+    }
+    return stretch;
+  }
+
+  /** As the network counts it. */
+  private joyOf(taste: Taste, stretch: Leg): number {
+    let joy = taste.ofLeg(stretch);
+    for (const edge of stretch.edges.slice(1, -1)) joy += this.network.joyOf(edge >> 1) - taste.ofSegment(edge >> 1);
+    return joy;
+  }
+
+  private mark({ offered = [] }: Outing, stretches: readonly Leg[], index: number): void {
+    const { graph, marks } = this;
+    marks.clear();
+    for (const { edges } of offered) for (const edge of edges) marks.set(edge >> 1, Mark.offered);
+    stretches.forEach(({ edges }, i) => {
+      for (const edge of edges) marks.set(edge >> 1, i === index ? directionMark(edge) : Mark.elsewhere);
+    });
+    const stretch = stretches[index];
+    const last = stretch.edges.length - 1;
+    for (const [i, atM] of [
+      [0, stretch.startM],
+      [last, stretch.endM],
+    ]) {
+      const edge = stretch.edges[i];
+      marks.set(edge >> 1, Mark.anchor);
+      const isCut = atM === edgeLengthM(graph, edge) && drivenM(graph, stretch, i) === (i === 0 ? 0 : atM);
+      if (isCut) continue;
+      const around = this.finder.index.segmentsAround(latLngOnEdge(graph, edge, atM), BACK_STREETS_WITHIN_M);
+      for (const segment of around) marks.set(segment, Mark.nearEnd);
+    }
+  }
+
+  private areaOf(outing: Outing, stretches: readonly Leg[], index: number, limit: number): Area {
+    const { graph } = this;
+    const { trip, taste, gauge, leastTier, hasFreeEnds } = outing;
+    const stretch = stretches[index];
+    const startS = spendOf(graph, stretches.slice(0, index), 'seconds');
+    const lengthS = spendOf(graph, [stretch], 'seconds');
+    const ways = (edge: number, atM: number, isFree: boolean, burden: (edge: number) => number): EdgePoint[] => {
+      const turned = { edge: edge ^ 1, atM: Math.max(0, edgeLengthM(graph, edge) - atM) };
+      return hasFreeEnds && isFree && burden(edge ^ 1) <= burden(edge) ? [{ edge, atM }, turned] : [{ edge, atM }];
+    };
+    const from = ways(stretch.edges[0], stretch.startM, index === 0, (edge) => trip.runningFactor(edge, 0));
+    const to = ways(stretch.edges.at(-1)!, stretch.endM, index === stretches.length - 1, (edge) =>
+      trip.entryCost(edge, startS + lengthS),
+    );
+    const leastTo = this.leastFrom(from, gauge);
+    return { trip, taste, gauge, leastTier, from, to, limit, leastTo, elapsedS: startS + lengthS / 2 };
+  }
+
+  private leastFrom(from: readonly EdgePoint[], gauge: Gauge): (node: number) => number {
+    const { edgeToNode, nodeLatE7, nodeLngE7 } = this.graph;
+    if (gauge === 'metres') {
+      const { lat, lng } = latLngOnEdge(this.graph, from[0].edge, from[0].atM);
+      return (node) => haversineM(lat, lng, nodeLatE7[node] / E7, nodeLngE7[node] / E7);
+    }
+    const sources = from.map(({ edge }) => ({ node: edgeToNode[edge], cost: 0 }));
+    const bound = this.hierarchy.awayFrom('fastest', sources);
+    return (node) => bound.costAt(node);
+  }
+}

@@ -1,0 +1,80 @@
+import type { DrivingStyle, RoadType, RoutingOptions } from '@scenic/core/routing/options';
+import { RoadClass, SegmentFlag } from '../graph/attributes';
+import { armCount, turnBetweenDeg } from '../graph/edges';
+import type { RoadGraph } from '../graph/roadGraph';
+import { FULL_SHARE, ROAD_TYPE_BIT } from '../graph/scenery';
+import { drivenM, type Leg } from '../search/path';
+
+/** Joy is counted in metres of good bend. These are what a metre of each thing adds or takes away. */
+interface Weights {
+  readonly bend: number;
+  readonly views: number;
+  /** Of the bends beyond `EASY_TWIST`, which are work. */
+  readonly hardBend: number;
+  readonly narrowLane: number;
+}
+
+const WEIGHTS: Record<DrivingStyle | 'unstated', Weights> = {
+  spirited: { bend: 1, views: 0.08, hardBend: 0, narrowLane: 0 },
+  unstated: { bend: 0.7, views: 0.3, hardBend: 0, narrowLane: -0.01 },
+  relaxed: { bend: 0.25, views: 0.5, hardBend: -0.6, narrowLane: -0.04 },
+};
+const EASY_TWIST = 0.45;
+const PER_M = { preferred: 0.45, motorway: -0.03, town: -0.03, tunnel: -0.05, backStreet: -0.25 };
+/** What an instruction costs. A detour has two or more, so it must be worth that much: this keeps out wiggles. */
+const TURN = -90;
+const TURN_DEG = { slight: 22, plain: 40, sharp: 125 };
+
+/** What one driver makes of each road and each turn. */
+export class Taste {
+  private readonly weights: Weights;
+  private readonly preferredTypes: number;
+
+  constructor(
+    private readonly graph: RoadGraph,
+    { drivingStyle, roadPrefs = [] }: Pick<RoutingOptions, 'drivingStyle' | 'roadPrefs'>,
+  ) {
+    this.weights = WEIGHTS[drivingStyle ?? 'unstated'];
+    this.preferredTypes = roadPrefs.reduce((bits: number, type: RoadType) => bits | ROAD_TYPE_BIT[type], 0);
+  }
+
+  ofSegment(segment: number): number {
+    const { graph, weights } = this;
+    const lengthM = graph.segmentLengthM[segment];
+    const roadClass = graph.segmentClass[segment];
+    const flags = graph.segmentFlags[segment];
+    if (flags & SegmentFlag.motorway) return PER_M.motorway * lengthM;
+    if (flags & SegmentFlag.tunnel) return PER_M.tunnel * lengthM;
+    if (roadClass >= RoadClass.residential) return PER_M.backStreet * lengthM;
+
+    const bendM = graph.segmentBendM[segment];
+    let pleasing = weights.bend * bendM + (weights.views * lengthM * graph.segmentViews[segment]) / FULL_SHARE;
+    if (graph.segmentRoadTypes[segment] & this.preferredTypes) pleasing += PER_M.preferred * lengthM;
+    else if (bendM > EASY_TWIST * lengthM) pleasing += weights.hardBend * (bendM - EASY_TWIST * lengthM);
+    const tiring = PER_M.town * graph.segmentTown[segment];
+    const narrow = roadClass === RoadClass.unclassified ? weights.narrowLane : 0;
+    return (pleasing * graph.segmentCalm[segment] + tiring * lengthM) / FULL_SHARE + narrow * lengthM;
+  }
+
+  ofTurn(from: number, to: number): number {
+    const { graph } = this;
+    const { segmentFlags, segmentClass, segmentName, segmentRef } = graph;
+    const a = from >> 1;
+    const b = to >> 1;
+    if (segmentFlags[a] & SegmentFlag.roundabout) return 0;
+    if (segmentFlags[b] & ~segmentFlags[a] & (SegmentFlag.roundabout | SegmentFlag.link)) return TURN;
+    const turnDeg = Math.abs(turnBetweenDeg(graph, from, to));
+    if (turnDeg < TURN_DEG.slight || armCount(graph, graph.edgeToNode[from]) < 3) return 0;
+    if (turnDeg > TURN_DEG.sharp) return 2 * TURN;
+    const isSameRoad =
+      segmentClass[a] === segmentClass[b] && segmentRef[a] === segmentRef[b] && segmentName[a] === segmentName[b];
+    return (turnDeg < TURN_DEG.plain ? TURN / 2 : TURN) * (isSameRoad ? 0.5 : 1);
+  }
+
+  ofLeg(leg: Leg): number {
+    return leg.edges.reduce((sum, edge, i) => {
+      const share = drivenM(this.graph, leg, i) / this.graph.segmentLengthM[edge >> 1];
+      return sum + share * this.ofSegment(edge >> 1) + (i > 0 ? this.ofTurn(leg.edges[i - 1], edge) : 0);
+    }, 0);
+  }
+}
