@@ -2,20 +2,23 @@ import type { MeasuredLine } from '@scenic/core/geo/line';
 import type { RoadPiece } from '../describe/course';
 import { Access } from '../graph/access';
 import { RoadClass } from '../graph/attributes';
-import { edgeLengthM, reverseOf, segmentOf } from '../graph/edges';
+import { edgeLengthM, segmentOf } from '../graph/edges';
+import { turned } from '../rejoin/anchors';
 import { findInSlices, type Searcher, type Sliced } from '../rejoin/searcher';
 import { Trip } from '../rules/trip';
 import { type EdgePoint, type Leg, pathLengthM } from '../search/path';
 import { profileCosts } from '../search/profiles';
 import { type Arrival, type Departure, NO_BOUND } from '../search/query';
 import { type Laid, layLeg } from './laidLine';
-import { candidatesAt, SPARSE_STEP_M } from './observations';
+import { candidatesAt, RECORDED_STEP_M, SPARSE_STEP_M } from './observations';
 
 /** For up to this far, points that fit no road are taken for noise, or for a cut that we drive round. */
 const MAX_SKIP_M = 400;
 /** Explanations that cost this much more than the best are dropped. */
-const BEAM_M = 300;
-const TURN_ROUND_M = 150;
+const BEAM_M = 400;
+const MAX_HYPOTHESES = 16;
+const STRAY_POINT_M = 100;
+const TURN_ROUND_M = 400;
 const LESSER_ROAD_FACTOR = 1.3;
 
 /** Costs metres. Gravel and private roads cost little extra, since the track shows that they were meant. */
@@ -60,7 +63,7 @@ export interface Stretch {
   readonly to?: EdgePoint;
 }
 
-/** One step of Viterbi's algorithm is one search, from all the hypotheses to all the candidates. */
+/** One step of Viterbi's algorithm is one search, from all the hypotheses to all the candidates. Cheapest first. */
 function* extend(
   searcher: Searcher,
   trip: Trip,
@@ -71,19 +74,18 @@ function* extend(
 ): Sliced<Hypothesis[]> {
   if (to.length === 0) return [];
   const { graph } = searcher;
-  const lineM = line.pointAtM[point] - line.pointAtM[layer[0].point];
-  const isOneStep = point === layer[0].point + 1;
-  const isSparse = isOneStep && lineM > SPARSE_STEP_M;
-  const longestM = isOneStep ? 5 * lineM + 300 : 1.5 * lineM + 250;
+  const lineM = (from: number) => line.pointAtM[point] - line.pointAtM[from];
+  const stepM = lineM(point - 1);
+  // A recording shows every bend, while between a planner's points the road may wind.
+  const longestM = (from: Hypothesis) => (stepM > RECORDED_STEP_M ? 5 : 1.5) * lineM(from.point) + 300;
 
-  const turnedRound = layer.map(({ edge, atM, cost }) => ({
-    edge: reverseOf(edge),
-    atM: edgeLengthM(graph, edge) - atM,
-    cost: cost + TURN_ROUND_M,
-  }));
+  const turnedRound = layer.map(({ edge, atM, cost }) => turned(graph, { edge, atM, cost }, TURN_ROUND_M));
   const query = { profile: 'fastest', from: [...layer, ...turnedRound], to, slack: BEAM_M } as const;
-  const maxCost = longestM + BEAM_M + Math.min(...to.map(({ cost = 0 }) => cost));
-  const found = yield* isSparse
+  const maxCost =
+    Math.max(...layer.map((from) => from.cost + longestM(from))) +
+    TURN_ROUND_M +
+    Math.min(...to.map(({ cost = 0 }) => cost));
+  const found = yield* stepM > SPARSE_STEP_M
     ? findInSlices(searcher, { ...query, trip })
     : findInSlices(
         searcher,
@@ -91,15 +93,30 @@ function* extend(
         NO_BOUND,
       );
 
-  const plausible = found.filter(({ leg }) => pathLengthM(graph, { legs: [leg] }) <= longestM);
-  return plausible.map(({ edge, atM, state, cost, leg, departure }) => ({
-    edge,
-    atM,
-    state,
-    point,
-    cost: cost - plausible[0].cost,
-    cameBy: { leg, before: layer[departure % layer.length] },
-  }));
+  return found.flatMap(({ edge, atM, state, cost, leg, departure }) => {
+    const before = layer[departure % layer.length];
+    return pathLengthM(graph, { legs: [leg] }) <= longestM(before)
+      ? { edge, atM, state, point, cost, cameBy: { leg, before } }
+      : [];
+  });
+}
+
+/** The hypotheses worth taking past a point, among them those that take the point for a stray one. */
+function survivors(
+  { pointAtM }: MeasuredLine,
+  point: number,
+  extended: readonly Hypothesis[],
+  before: readonly Hypothesis[],
+): Hypothesis[] {
+  const unexplainedM = (hypothesis: Hypothesis) => pointAtM[point] - pointAtM[hypothesis.point];
+  const outlook = (hypothesis: Hypothesis) => hypothesis.cost + unexplainedM(hypothesis);
+  // A planner's point is meant, so it is passed over only where no road fits it.
+  const mayStray = extended.length === 0 || pointAtM[point] - pointAtM[point - 1] <= RECORDED_STEP_M;
+  const skipping = before
+    .filter((hypothesis) => mayStray && unexplainedM(hypothesis) <= MAX_SKIP_M)
+    .map((hypothesis) => ({ ...hypothesis, cost: hypothesis.cost + STRAY_POINT_M }));
+  const ranked = [...extended, ...skipping].sort((a, b) => outlook(a) - outlook(b));
+  return ranked.filter((hypothesis) => outlook(hypothesis) <= outlook(ranked[0]) + BEAM_M).slice(0, MAX_HYPOTHESES);
 }
 
 /** Joins the legs behind a hypothesis, so that the observations leave no points of their own in the line. */
@@ -131,13 +148,13 @@ export function* matchChains(searcher: Searcher, trip: Trip, { line, kept, from,
   const chains: Chain[] = [];
   for (let reached = 0; reached < kept.length - 1; reached++) {
     let layer: Hypothesis[] = candidates(reached).map((place) => ({ cost: 0, ...place, point: kept[reached] }));
-    if (layer.length === 0) continue;
-    for (let next = reached + 1; next < kept.length; next++) {
-      if (next > reached + 1 && line.pointAtM[kept[next]] - line.pointAtM[kept[reached]] > MAX_SKIP_M) break;
+    let best: Hypothesis | undefined;
+    for (let next = reached + 1; next < kept.length && layer.length > 0; next++) {
       const extended = yield* extend(searcher, trip, line, layer, kept[next], candidates(next));
-      if (extended.length > 0) [layer, reached] = [extended, next];
+      if (extended.length > 0) [best, reached] = [extended[0], next];
+      layer = survivors(line, kept[next], extended, layer);
     }
-    if (layer[0].cameBy) chains.push(chainBehind(searcher, line, layer[0]));
+    if (best) chains.push(chainBehind(searcher, line, best));
   }
   return chains;
 }

@@ -6,7 +6,8 @@ import type { FindNear } from './lineIndex';
 const STOP_WITHIN_M = 500;
 const MAX_IMPORTED_STOPS = 50;
 /** Two passes of the line are as good as each other within this. */
-const AS_NEAR_M = 10;
+const AS_NEAR_M = 1;
+const SAME_PASS_M = 100;
 /** Waypoints this close along the line are one. */
 const SAME_STOP_M = 25;
 
@@ -16,7 +17,7 @@ function passesBy(near: readonly LineProjection[]): LineProjection[] {
   const passes: LineProjection[] = [];
   let lastM = -Infinity;
   for (const place of near.filter(({ offM }) => offM <= nearestM + AS_NEAR_M)) {
-    if (place.alongM - lastM > nearestM + 10 * AS_NEAR_M) passes.push(place);
+    if (place.alongM - lastM > nearestM + SAME_PASS_M) passes.push(place);
     else if (place.offM < passes[passes.length - 1].offM) passes[passes.length - 1] = place;
     lastM = place.alongM;
   }

@@ -10,6 +10,8 @@ import { bothWays } from '../search/snap';
 
 /** Two points further apart than this were placed by a planner, and the way between them is ours to find. */
 export const SPARSE_STEP_M = 300;
+/** A receiver logs a point at least this often. */
+export const RECORDED_STEP_M = 60;
 /** How far from a road a recorded point may lie, and a point that was placed by hand on a zoomed-out map. */
 const RADIUS_M = { recorded: 50, placed: 500 };
 const MAX_ROADS = 8;
@@ -44,7 +46,7 @@ export function candidatesAt(
     .filter((from) => from >= 0 && from + 1 < kept.length)
     .map((from) => bearingDeg(line.points[kept[from]], line.points[kept[from + 1]]));
   const hasHeading = neighbours.every(
-    (point) => Math.abs(line.pointAtM[point] - line.pointAtM[here]) < 2 * RADIUS_M.recorded,
+    (point) => Math.abs(line.pointAtM[point] - line.pointAtM[here]) <= RECORDED_STEP_M,
   );
 
   const isOpen = (edge: number) => trip.roadAccess(edge, 0) !== Access.closed;
@@ -59,6 +61,6 @@ export function candidatesAt(
             Math.abs(turnDeg(headingDeg, road.bearingDeg + 180 * backward)) < AGAINST_DEG;
           return isOpen(edge) && (!hasHeading || headingsDeg.some(fits));
         })
-        .map((place) => ({ ...place, cost: isPlaced ? 2 * road.offM : road.offM + road.offM ** 2 / 8 })),
+        .map((place) => ({ ...place, cost: isPlaced ? road.offM : road.offM + road.offM ** 2 / 20 })),
     );
 }

@@ -7,12 +7,13 @@ import { isBackward, reverseOf, segmentOf } from '../graph/edges';
 import { Trip } from '../rules/trip';
 import type { Departure, Query } from '../search/query';
 import type { RoadPoint } from '../search/segmentIndex';
-import { bothWays, departuresFrom, MAX_SNAP_M, snap } from '../search/snap';
+import { bothWays, departuresFrom } from '../search/snap';
 import { type Ahead, lineAhead } from './ahead';
 import { type Anchor, meetingAnchors, pieceLengthM, turned } from './anchors';
 import { stopBoundaries } from './divert';
 import type { Searcher, Sliced } from './searcher';
-import { insertStop, passPieces, snapVia } from './stops';
+import { orThroughRoad, snapOrRefuse } from './snapping';
+import { insertStop, passPieces } from './stops';
 import { openStoredLine } from './storedLine';
 import { findWay, splice } from './way';
 
@@ -25,7 +26,6 @@ const SKIP_SHARE = { rejoin: 0.3, keepGoing: 0.05, nearest: 0.01 };
 const PASS_AHEAD_M = 500;
 
 interface Driver {
-  readonly trip: Trip;
   readonly point: RoadPoint;
   /** The way that the driver faces comes first. */
   readonly departures: Departure[];
@@ -34,23 +34,6 @@ interface Driver {
 interface Rejoined {
   readonly course: Course;
   readonly skippedM: number;
-}
-
-function locate({ graph, index }: Searcher, request: RerouteRequest): Driver {
-  const { position, vehicle, headingDeg } = request;
-  const nearest = snap(graph, index, position, { vehicle, headingDeg });
-  if (!nearest)
-    throw new Refusal(
-      'OUTSIDE_MAP',
-      `The installed maps have no road within ${MAX_SNAP_M / 1000} km of this position.`,
-    );
-  const trip = Trip.from(graph, request, nearest.segment);
-  const isOpen = (segment: number) =>
-    Math.min(trip.runningFactor(2 * segment, 0), trip.runningFactor(2 * segment + 1, 0)) < Infinity;
-  const point = isOpen(nearest.segment)
-    ? nearest
-    : (snap(graph, index, position, { vehicle, headingDeg, isWanted: isOpen }) ?? nearest);
-  return { trip, point, departures: departuresFrom(graph, point, headingDeg) };
 }
 
 /** How many pieces begin within a distance of the start. */
@@ -152,8 +135,8 @@ function* rejoinLine(
 function* goFastest(searcher: Searcher, driver: Driver, { course, barrier }: Ahead): Sliced<Rejoined | undefined> {
   const { trip, pieces, waypoints } = course;
   const stops = waypoints.slice(1, -1).filter(({ waypoint }) => !waypoint.shaping);
-  const via = stops.map(({ waypoint }) => snapVia(searcher, trip, waypoint));
-  const to = bothWays(trip.graph, snapVia(searcher, trip, waypoints[waypoints.length - 1].waypoint).point);
+  const via = stops.map(({ waypoint }) => ({ waypoint, point: snapOrRefuse(searcher, waypoint, trip) }));
+  const to = bothWays(trip.graph, snapOrRefuse(searcher, waypoints[waypoints.length - 1].waypoint, trip));
   const way = yield* findWay(searcher, { ...aroundBarrier(driver, barrier), trip, via, to });
   if (!way) return undefined;
   const driven = new Set(way.legs.flatMap(({ edges }) => edges));
@@ -175,21 +158,22 @@ function startsWithUTurn(
 
 /** A way from the driver back onto the planned line, and the rest of that line. */
 export function* reroute(searcher: Searcher, request: RerouteRequest): Sliced<Reroute> {
-  const driver = locate(searcher, request);
-  const ahead = yield* lineAhead(
-    searcher,
-    driver.trip,
-    driver.point,
-    yield* openStoredLine(searcher, request),
-    request,
-  );
-  const rejoined = yield* request.goal === 'fastest'
-    ? goFastest(searcher, driver, ahead)
-    : rejoinLine(searcher, driver, ahead, request);
-  if (!rejoined) throw new Refusal('NO_ROUTE', 'No open road leads from this position back to the route.');
-  const course = request.addStop ? yield* insertStop(searcher, rejoined.course, request.addStop) : rejoined.course;
-  return {
-    ...describeCourse({ ...course, startsWithUTurn: startsWithUTurn(course, driver, request.headingDeg) }),
-    skippedM: Math.round(rejoined.skippedM),
-  };
+  const { graph } = searcher;
+  const { position, headingDeg, addStop } = request;
+  const nearest = snapOrRefuse(searcher, position, request);
+  const trip = Trip.from(graph, request, nearest.segment);
+  const stored = yield* openStoredLine(searcher, request);
+
+  for (const point of orThroughRoad(searcher, trip, position, nearest)) {
+    const driver = { point, departures: departuresFrom(graph, point, headingDeg) };
+    const ahead = yield* lineAhead(searcher, trip, point, stored, request);
+    const rejoined = yield* request.goal === 'fastest'
+      ? goFastest(searcher, driver, ahead)
+      : rejoinLine(searcher, driver, ahead, request);
+    if (!rejoined) continue;
+    const course = addStop ? yield* insertStop(searcher, rejoined.course, addStop) : rejoined.course;
+    const directions = describeCourse({ ...course, startsWithUTurn: startsWithUTurn(course, driver, headingDeg) });
+    return { ...directions, skippedM: Math.round(rejoined.skippedM) };
+  }
+  throw new Refusal('NO_ROUTE', 'No open road leads from this position back to the route.');
 }

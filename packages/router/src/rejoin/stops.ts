@@ -1,17 +1,15 @@
 import { Refusal } from '@scenic/core/api/errors';
 import { distanceM } from '@scenic/core/geo/measure';
 import type { Waypoint } from '@scenic/core/routing/directions';
-import { type Course, isRoad, type Piece } from '../describe/course';
+import { type Course, isRoad, type Piece, type RoadPiece } from '../describe/course';
 import { crossesPass } from '../describe/landmarks';
 import { edgeLengthM, isBackward, latLngOnEdge, reverseOf, segmentOf } from '../graph/edges';
 import type { RoadGraph } from '../graph/roadGraph';
-import type { Trip } from '../rules/trip';
-import { projectOntoRoad } from '../search/segmentIndex';
-import { MAX_SNAP_M, snap } from '../search/snap';
+import { projectOntoRoad, type RoadPoint } from '../search/segmentIndex';
 import { pieceLengthM } from './anchors';
 import { divert, stopBoundaries } from './divert';
 import type { Searcher, Sliced } from './searcher';
-import type { Via } from './way';
+import { orThroughRoad, snapOrRefuse } from './snapping';
 
 /** A later place on the line must be this much nearer to a new stop to be preferred. */
 const CLEARLY_NEARER_M = 30;
@@ -22,51 +20,52 @@ const TURNING_LOOP_M = 1000;
 export const passPieces = ({ trip, pieces }: Course): number[] =>
   pieces.flatMap((piece, i) => (isRoad(piece) && crossesPass(trip.graph, piece) ? i : []));
 
-export function snapVia({ graph, index }: Searcher, { vehicle }: Trip, waypoint: Waypoint): Via {
-  const point = snap(graph, index, waypoint, { vehicle });
-  if (point) return { waypoint, point };
-  throw new Refusal(
-    'OUTSIDE_MAP',
-    `The installed maps have no road within ${MAX_SNAP_M / 1000} km of ${waypoint.name ?? 'the stop'}.`,
-  );
-}
-
-function nearestPlace(graph: RoadGraph, pieces: readonly Piece[], via: Via): { index: number; atM: number } {
+function nearestPlace(graph: RoadGraph, pieces: readonly Piece[], stop: RoadPoint): { index: number; atM: number } {
   let best = { index: 0, atM: 0, offM: Infinity };
   pieces.forEach((piece, index) => {
     if (!isRoad(piece)) return;
-    const { alongM } = projectOntoRoad(graph, segmentOf(piece.edge), via.point);
+    const { alongM } = projectOntoRoad(graph, segmentOf(piece.edge), stop);
     const onEdgeM = isBackward(piece.edge) ? edgeLengthM(graph, piece.edge) - alongM : alongM;
     const atM = Math.min(piece.endM, Math.max(piece.startM, onEdgeM));
-    const offM = distanceM(latLngOnEdge(graph, piece.edge, atM), via.point);
+    const offM = distanceM(latLngOnEdge(graph, piece.edge, atM), stop);
     if (offM < best.offM - (index === best.index + 1 ? 0 : CLEARLY_NEARER_M)) best = { index, atM, offM };
   });
   return best;
 }
 
-/** Follows the line to where it passes nearest to a new stop, calls there, and goes on along the line. */
-export function* insertStop(searcher: Searcher, course: Course, stop: Waypoint): Sliced<Course> {
-  const via = snapVia(searcher, course.trip, stop);
-  const { index, atM } = nearestPlace(searcher.graph, course.pieces, via);
-  const piece = course.pieces[index];
-  const halves = isRoad(piece)
-    ? [
-        { ...piece, endM: atM, end: undefined },
-        { ...piece, startM: atM, start: undefined },
-      ]
-    : [];
-  const cut: Course = {
+/** The same course with one piece cut in two. */
+function cutPieceAt(course: Course, index: number, piece: RoadPiece, atM: number): Course {
+  const { pieces, waypoints } = course;
+  const halves = [
+    { ...piece, endM: atM, end: undefined },
+    { ...piece, startM: atM, start: undefined },
+  ];
+  return {
     ...course,
-    pieces: [...course.pieces.slice(0, index), ...halves, ...course.pieces.slice(index + 1)],
-    waypoints: course.waypoints.map((placed) =>
+    pieces: [...pieces.slice(0, index), ...halves, ...pieces.slice(index + 1)],
+    waypoints: waypoints.map((placed) =>
       placed.piecesBefore > index ? { ...placed, piecesBefore: placed.piecesBefore + 1 } : placed,
     ),
   };
-  const diverted =
-    isRoad(piece) && (yield* divert(searcher, cut, { first: index + 1, end: index + 1, via, kept: passPieces(cut) }));
-  if (!diverted)
-    throw new Refusal('NO_ROUTE', `No open road leads to ${stop.name ?? 'the stop'} and back to the route.`);
-  return diverted.course;
+}
+
+/** Follows the line to where it passes nearest to a new stop, calls there, and goes on along the line. */
+export function* insertStop(searcher: Searcher, course: Course, waypoint: Waypoint): Sliced<Course> {
+  const { trip, pieces } = course;
+  for (const point of orThroughRoad(searcher, trip, waypoint, snapOrRefuse(searcher, waypoint, trip))) {
+    const { index, atM } = nearestPlace(searcher.graph, pieces, point);
+    const piece = pieces[index];
+    if (!isRoad(piece)) break;
+    const cut = cutPieceAt(course, index, piece, atM);
+    const diverted = yield* divert(searcher, cut, {
+      first: index + 1,
+      end: index + 1,
+      via: { waypoint, point },
+      kept: passPieces(cut),
+    });
+    if (diverted) return diverted.course;
+  }
+  throw new Refusal('NO_ROUTE', `No open road leads to ${waypoint.name ?? 'the stop'} and back to the route.`);
 }
 
 /** The pieces that lead out to a place and back the same way, if there are any, up to the stops on either side. */
