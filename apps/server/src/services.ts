@@ -1,5 +1,6 @@
 import { type CodeSender, createCodeSender } from './accounts/codeSender';
 import { type Keys, loadKeys } from './accounts/keys';
+import { type Routing, startRouting } from './routing/routing';
 import { localSuggester } from './suggestions/localSuggester';
 import type { RouteSuggester } from './suggestions/suggester';
 import { createRateLimits, type RateLimits } from './http/rateLimits';
@@ -13,6 +14,7 @@ export interface Services extends Omit<Installation, 'close'> {
   suggester: RouteSuggester;
   codeSender: CodeSender;
   map: LiveMap;
+  routing: Routing;
 }
 
 /** `onClose` takes what must be stopped with the server; the last given is stopped first. */
@@ -26,5 +28,6 @@ export async function startServices(
   const codeSender = createCodeSender(settings, log);
   const map = await followActiveMap(installation);
   onClose(map.close);
-  return { db, pool, settings, log, limits, keys, codeSender, suggester: localSuggester, map };
+  const routing = await startRouting(map, settings.SCENIC_ROUTING_THREADS);
+  return { db, pool, settings, log, limits, keys, codeSender, suggester: localSuggester, map, routing };
 }

@@ -4,6 +4,7 @@ import { crashesHandler } from '../crashes/http';
 import { flagsHandler } from '../flags/http';
 import { libraryHandlers } from '../library/http';
 import { opinionsHandlers } from '../opinions/http';
+import { routingHandlers } from '../routing/http';
 import { suggestionsHandler } from '../suggestions/http';
 import { mapsHandlers } from '../maps/http';
 import { placesHandlers, venuesHandlers } from '../places/http';
@@ -22,6 +23,7 @@ export const handlers = {
   flags: flagsHandler,
   crashes: crashesHandler,
   maps: mapsHandlers,
+  routing: routingHandlers,
   routes: routesHandlers,
   places: placesHandlers,
   venues: venuesHandlers,

@@ -7,6 +7,7 @@ import type { FastifyInstance } from 'fastify';
 
 /** Expo puts a hash of the content in the names of bundles and assets. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+const FILE_ENDING = /\.[a-z]\w*$/i;
 
 /** MapLibre starts workers from blobs, CanvasKit compiles WebAssembly, and a basemap may come from another host. */
 const PAGE_POLICY = {
@@ -47,7 +48,7 @@ export async function addWebApp(app: FastifyInstance, prefix: string, folder: st
       });
       pages.get('', { prefixTrailingSlash: 'no-slash' }, (_request, reply) => reply.redirect(`${prefix}/`));
       pages.setNotFoundHandler((request, reply) => {
-        const isScreen = ['GET', 'HEAD'].includes(request.method) && !path.extname(request.url.split('?')[0]);
+        const isScreen = ['GET', 'HEAD'].includes(request.method) && !FILE_ENDING.test(request.url.split('?')[0]);
         if (!isScreen) throw new Refusal('NOT_FOUND', 'There is no such file');
         return reply.sendFile('index.html');
       });

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { Refusal } from '@scenic/core/api/errors';
 import type { Bounds } from '@scenic/core/geo/latLng';
 import type { Db } from '../db/schema';
 import type { MapSource } from './mapSource';
@@ -24,4 +25,14 @@ export async function selectActiveBuild(db: Db, dataDir: string): Promise<MapBui
     .select(['id', 'key', 'format', 'bounds', 'sources'])
     .executeTakeFirst();
   return row && { ...row, bounds: row.bounds!, folder: buildFolder(dataDir, row.key) };
+}
+
+export const noMapInstalled = (): Refusal =>
+  new Refusal(
+    'OUTSIDE_MAP',
+    'No map is installed. Add one with `scenic maps import PATH` or `scenic maps download REGION`.',
+  );
+
+export async function selectSources(db: Db): Promise<MapSource[]> {
+  return (await db.selectFrom('activeMap').select('sources').executeTakeFirstOrThrow()).sources;
 }

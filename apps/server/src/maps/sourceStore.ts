@@ -2,6 +2,7 @@ import { constants, existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import { Refusal } from '@scenic/core/api/errors';
 import { hashFile, syncTree } from '../files';
 import { mapsFolder } from './builds';
 import { hasRoads, isFromStarter, type MapSource, type NewSource } from './mapSource';
@@ -46,4 +47,16 @@ export async function addSources(
   }
   const own = sources.filter((source) => !isFromStarter(source));
   return (hasRoads(own) ? own : sources).toSorted((a, b) => a.name.localeCompare(b.name, 'en'));
+}
+
+/** The importer reads our copies, but its complaint must name the file that the user gave. */
+export function inTermsOfOriginals(error: unknown, dataDir: string, sources: MapSource[]): unknown {
+  if (!(error instanceof Refusal)) return error;
+  const culprit = sources.find((source) => error.data?.file === keptFile(dataDir, source));
+  if (culprit?.origin.type !== 'file') return error;
+  const original = culprit.origin.path;
+  return new Refusal(
+    error.code,
+    error.message.replace(culprit.fileName, () => original),
+  );
 }

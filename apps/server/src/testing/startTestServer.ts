@@ -8,6 +8,7 @@ import { Refusal } from '@scenic/core/api/errors';
 import { afterAll, beforeAll } from 'vitest';
 import type { Db } from '../db/schema';
 import { type Installation, openInstallation } from '../installation';
+import { addMaps } from '../maps/maps';
 import { startServer } from '../server';
 import type { Services } from '../services';
 import { readSettings } from '../settings';
@@ -56,6 +57,7 @@ export async function startTestServer({ maps, env }: TestServerOptions = {}): Pr
     readSettings(stored.dataDir, { ...quiet, ...stored.env, ...env }),
     'server',
   );
+  await addMaps(installation, {}, () => {});
   const server = await startServer(installation, { host: '127.0.0.1', port: 0, web: Boolean(env?.SCENIC_WEB_DIR) });
   return {
     url: server.url,

@@ -7,6 +7,7 @@ import { lock } from 'proper-lockfile';
 import { inject } from 'vitest';
 import { MIGRATIONS } from '../db/migrations';
 import { type Installation, openInstallation } from '../installation';
+import { addMaps } from '../maps/maps';
 import { packagePath } from '../packageFiles';
 import { readSettings } from '../settings';
 
@@ -65,7 +66,9 @@ export async function givenStoredData(maps: string[] = []): Promise<StoredData> 
   // An empty embedded database takes seconds to make and depends only on the migrations, so it outlives the run.
   const emptyFolder = inject('postgresUrl') ? runFolder : packagePath('.cache/test-databases');
   const empty = await template(path.join(emptyFolder, `empty-${hashOf(MIGRATIONS)}`), undefined);
-  const source = empty;
+  const withMaps = (installation: Installation) => addMaps(installation, { paths: maps }, () => {});
+  const source =
+    maps.length > 0 ? await template(path.join(runFolder, `maps-${hashOf(maps)}`), empty, withMaps) : empty;
   const stored = storedAt(path.join(runFolder, `data-${randomUUID()}`));
   await copy(source, stored);
   return stored;

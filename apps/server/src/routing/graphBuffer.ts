@@ -1,0 +1,22 @@
+import { open } from 'node:fs/promises';
+import path from 'node:path';
+import { GRAPH_FILE } from '@scenic/map-import';
+
+const READ_BYTES = 1 << 28;
+
+/** A build's road graph in memory that every routing thread can view. */
+export async function loadGraphBuffer(folder: string): Promise<SharedArrayBuffer> {
+  const file = await open(path.join(folder, GRAPH_FILE));
+  try {
+    const buffer = new SharedArrayBuffer((await file.stat()).size);
+    for (let at = 0; at < buffer.byteLength;) {
+      const piece = new Uint8Array(buffer, at, Math.min(READ_BYTES, buffer.byteLength - at));
+      const { bytesRead } = await file.read(piece, 0, piece.length, at);
+      if (bytesRead === 0) throw new Error('The graph file shrank while it was read');
+      at += bytesRead;
+    }
+    return buffer;
+  } finally {
+    await file.close();
+  }
+}
