@@ -1,19 +1,31 @@
 import { VEHICLES } from '@scenic/core/routing/options';
-import { COST_PROFILES, customise, PROFILE_NAMES, profileCosts, type RoadGraph, Trip } from '@scenic/router';
+import { COST_PROFILES, customise, type Ladder, PROFILE_NAMES, type RoadGraph, Trip } from '@scenic/router';
+
+/** Lays the ladders end to end, as `profileCosts` expects them. */
+function ladderColumns(ladders: readonly Ladder[], nodeCount: number) {
+  const rungCount = ladders.reduce((sum, { rungCost }) => sum + rungCost.length, 0);
+  const ladderFirstRung = new Uint32Array(ladders.length * nodeCount + 1);
+  const [rungToNode, rungCost] = [new Uint32Array(rungCount), new Float32Array(rungCount)];
+  ladders.forEach((ladder, run) => {
+    const start = ladderFirstRung[run * nodeCount];
+    ladder.nodeFirstRung.forEach((rung, node) => (ladderFirstRung[run * nodeCount + node] = start + rung));
+    rungToNode.set(ladder.rungToNode, start);
+    rungCost.set(ladder.rungCost, start);
+  });
+  return { ladderFirstRung, rungToNode, rungCost };
+}
 
 /** Adds the costs of every profile: on the edges, and on the hierarchy as a bound for any vehicle on any day. */
 export function addCostProfiles(graph: RoadGraph): void {
-  const arcRows = PROFILE_NAMES.length * graph.arcToNode.length;
-  Object.assign(graph, {
-    profileEdgeCost: new Float32Array(PROFILE_NAMES.length * graph.edgeToNode.length),
-    profileArcUpCost: new Float32Array(arcRows),
-    profileArcDownCost: new Float32Array(arcRows),
-  } satisfies Partial<RoadGraph>);
+  const edgeCount = graph.edgeToNode.length;
+  const profileEdgeCost = new Float32Array(PROFILE_NAMES.length * edgeCount);
   const trips = VEHICLES.map((vehicle) => new Trip(graph, { vehicle }, null));
-  for (const profile of PROFILE_NAMES) {
-    const costs = profileCosts(graph, profile);
+  const ladders = PROFILE_NAMES.flatMap((profile, index) => {
+    const edgeCost = profileEdgeCost.subarray(index * edgeCount, (index + 1) * edgeCount);
     const factorOf = COST_PROFILES[profile];
-    graph.edgeDurationS.forEach((durationS, edge) => (costs.edgeCost[edge] = durationS * factorOf(graph, edge)));
-    customise(graph, trips, costs);
-  }
+    for (let edge = 0; edge < edgeCount; edge++) edgeCost[edge] = graph.edgeDurationS[edge] * factorOf(graph, edge);
+    const { up, down } = customise(graph, trips, edgeCost);
+    return [up, down];
+  });
+  Object.assign(graph, { profileEdgeCost, ...ladderColumns(ladders, graph.nodeCount) } satisfies Partial<RoadGraph>);
 }

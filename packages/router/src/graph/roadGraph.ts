@@ -75,10 +75,11 @@ export const COLUMNS = {
   /** The contraction hierarchy. Nodes are numbered by rank, and arcs lead upward in ascending order. */
   nodeFirstArc: ['other', Uint32Array],
   arcToNode: ['other', Uint32Array],
-  /** One run of rows for each cost profile; see `search/profiles.ts`. */
+  /** For each cost profile in turn, its edge costs and its two ladders; see `search/profiles.ts`. */
   profileEdgeCost: ['other', Float32Array],
-  profileArcUpCost: ['other', Float32Array],
-  profileArcDownCost: ['other', Float32Array],
+  ladderFirstRung: ['other', Uint32Array],
+  rungToNode: ['other', Uint32Array],
+  rungCost: ['other', Float32Array],
 
   ...SCENERY_COLUMNS,
 } as const satisfies Record<string, ColumnSpec>;

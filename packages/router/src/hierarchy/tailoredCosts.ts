@@ -3,7 +3,7 @@ import type { Trip } from '../rules/trip';
 import { profileCosts, type ProfileCosts, type ProfileName } from '../search/profiles';
 import { customise } from './customise';
 
-/** Each takes 30 bytes a junction, in every thread. */
+/** Each takes 40 bytes a junction, in every thread. */
 const KEPT = 2;
 
 const keyOf = (profile: ProfileName, { vehicle, avoid }: Trip): string =>
@@ -31,8 +31,6 @@ export class TailoredCosts {
     const { graph, kept } = this;
     const [oldest] = kept.keys();
     if (kept.size === KEPT) kept.delete(oldest);
-    const [arcUpCost, arcDownCost] = [0, 1].map(() => new Float32Array(graph.arcToNode.length));
-    const costs = { edgeCost: profileCosts(graph, profile).edgeCost, arcUpCost, arcDownCost };
-    kept.set(keyOf(profile, trip), customise(graph, [trip.onBestDay()], costs));
+    kept.set(keyOf(profile, trip), customise(graph, [trip.onBestDay()], profileCosts(graph, profile).edgeCost));
   }
 }
