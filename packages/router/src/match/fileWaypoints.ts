@@ -1,19 +1,26 @@
-import type { LineProjection, MeasuredLine } from '@scenic/core/geo/line';
+import { type LineProjection, type MeasuredLine, pointAt } from '@scenic/core/geo/line';
+import { distanceM } from '@scenic/core/geo/measure';
 import type { RoutedWaypoint, Waypoint } from '@scenic/core/routing/directions';
 import type { FindNear } from './lineIndex';
 
 /** A waypoint further than this from the line is a sight on the map, not a stop. */
 const STOP_WITHIN_M = 500;
 const MAX_IMPORTED_STOPS = 50;
+/** A mark is preferred to a place on the line that is up to this much nearer. With many, they mean nothing. */
+const MARK_HANDICAP_M = 60;
+const MAX_MARKS = 100;
 /** Two passes of the line are as good as each other within this. */
 const AS_NEAR_M = 1;
 const SAME_PASS_M = 100;
 /** Waypoints this close along the line are one. */
 const SAME_STOP_M = 25;
 
+const leastOffM = (places: readonly LineProjection[]): number =>
+  places.reduce((leastM, { offM }) => Math.min(leastM, offM), Infinity);
+
 /** The nearest place on each pass that the line makes at about its nearest. */
 function passesBy(near: readonly LineProjection[]): LineProjection[] {
-  const nearestM = near.reduce((leastM, { offM }) => Math.min(leastM, offM), Infinity);
+  const nearestM = leastOffM(near);
   const passes: LineProjection[] = [];
   let lastM = -Infinity;
   for (const place of near.filter(({ offM }) => offM <= nearestM + AS_NEAR_M)) {
@@ -24,17 +31,30 @@ function passesBy(near: readonly LineProjection[]): LineProjection[] {
   return passes;
 }
 
-/** The start, the stops and the end. Where the line passes a waypoint twice, the order of the file decides. */
+/**
+ * The start, the stops and the end. Where the line passes a waypoint twice, the order of the file decides. `marksM`
+ * are the line's points between the nodes of a road, which is where a planner stopped for a waypoint.
+ */
 export function placeWaypoints(
   line: MeasuredLine,
   findNear: FindNear,
   waypoints: readonly Waypoint[],
+  marksM: readonly number[],
 ): RoutedWaypoint[] {
   const { points, lengthM } = line;
+  const marks =
+    marksM.length > MAX_MARKS
+      ? []
+      : [0, ...marksM, lengthM].map((alongM) => ({ alongM, point: pointAt(line, alongM) }));
   const placed: RoutedWaypoint[] = [];
   let reachedM = -Infinity;
   for (const waypoint of waypoints) {
-    const passes = passesBy(findNear(waypoint, STOP_WITHIN_M));
+    const near = findNear(waypoint, STOP_WITHIN_M);
+    const nearestM = leastOffM(near);
+    const marked = marks
+      .map(({ alongM, point }) => ({ alongM, offM: distanceM(point, waypoint) }))
+      .filter(({ offM }) => near.length > 0 && offM <= nearestM + MARK_HANDICAP_M);
+    const passes = passesBy(marked.length > 0 ? marked : near);
     const pass = passes.find(({ alongM }) => alongM > reachedM + SAME_STOP_M) ?? passes.at(0);
     if (!pass) continue;
     reachedM = pass.alongM;

@@ -7,6 +7,7 @@ import type { Vehicle } from '@scenic/core/routing/options';
 import { isRoad } from '../describe/course';
 import { describeCourse } from '../describe/describe';
 import { pieceAtM, tracePieces, tracePoint } from '../describe/trace';
+import { edgeLengthM } from '../graph/edges';
 import { mend } from '../rejoin/mend';
 import type { Searcher, Sliced } from '../rejoin/searcher';
 import { Trip } from '../rules/trip';
@@ -64,7 +65,12 @@ export function* importRoute(searcher: Searcher, { file, vehicle }: ImportReques
   const ours = measureLine(Array.from(trace.latE6, (_, point) => tracePoint(trace, point)));
   const findNear = indexLine(ours);
   const measured = pieces.map((piece, i) => ({ piece, fromM: pieceAtM(trace, i), toM: pieceAtM(trace, i + 1) }));
-  const directions = describeCourse(courseOfLine(trip, measured, placeWaypoints(ours, findNear, file.waypoints)));
+  const marksM = measured.flatMap(({ piece, toM }) =>
+    isRoad(piece) && piece.end && piece.endM < edgeLengthM(graph, piece.edge) ? toM : [],
+  );
+  const directions = describeCourse(
+    courseOfLine(trip, measured, placeWaypoints(ours, findNear, file.waypoints, marksM)),
+  );
   return {
     name: file.name ?? '',
     polyline: directions.polyline,
