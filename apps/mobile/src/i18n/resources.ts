@@ -6,6 +6,8 @@ import library from '../library/strings';
 import opinions from '../opinions/strings';
 import pitstops from '../pitstops/strings';
 import places from '../places/strings';
+import drive from '../drive/strings';
+import map from '../map/strings';
 import planner from '../planner/strings';
 import route from '../route/strings';
 import settings from '../settings/strings';
@@ -23,6 +25,8 @@ export const FEATURE_STRINGS = {
   opinions,
   pitstops,
   places,
+  drive,
+  map,
   planner,
   route,
   settings,

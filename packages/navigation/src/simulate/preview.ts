@@ -6,14 +6,13 @@ import { spanAt } from '../route/search';
 import { type Car, driveOneSecond, fixOfCar, PARKED_AT_START, perfectFix } from './car';
 
 const ACROSS_COUNTRY_MPS = 14;
-const STRAY = { forM: 180, sidesDeg: [-90, -60, 60, 90] };
+const STRAY = { forM: 260, sidesDeg: [-90, -60, 60, 90] };
 
 /** The pretend driver of a preview, who does as the engine says unless sent off course. */
 export class PreviewDriver {
   private car: Car = PARKED_AT_START;
   private fix: Fix;
-  /** A way that the engine does not know of. */
-  private stray: { route: Route; car: Car } | { headingDeg: number; leftM: number } | undefined;
+  private stray: { headingDeg: number; leftM: number } | undefined;
 
   constructor(
     private route: Route,
@@ -22,20 +21,8 @@ export class PreviewDriver {
     this.fix = fixOfCar(route, this.car, atMs);
   }
 
-  get position(): Fix {
-    return this.fix;
-  }
-
-  get isStraying(): boolean {
-    return this.stray !== undefined;
-  }
-
-  /** Takes another road, which starts where the driver is; without one, heads away from the line across country. */
-  goOffCourse(road?: Route): void {
-    if (road) {
-      this.stray = { route: road, car: { ...this.car, alongM: road.index.near(this.fix, 30).at(0)?.alongM ?? 0 } };
-      return;
-    }
+  /** Heads away from the line, across country, and comes back unless a new route is found. */
+  goOffCourse(): void {
     const whole = { fromM: 0, toM: this.route.line.lengthM };
     const clearanceM = (headingDeg: number) =>
       this.route.index.nearest(moveToward(this.fix, headingDeg, STRAY.forM / 2), whole).offM;
@@ -61,17 +48,9 @@ export class PreviewDriver {
   private strayOn(): Fix | undefined {
     const { stray } = this;
     if (!stray) return undefined;
-    if ('headingDeg' in stray) {
-      stray.leftM -= ACROSS_COUNTRY_MPS;
-      if (stray.leftM <= 0) this.stray = undefined;
-      return this.across(stray.headingDeg);
-    }
-    stray.car = driveOneSecond(stray.route, stray.car);
-    if (stray.car.speedMps === 0) this.stray = undefined;
-    const fix = fixOfCar(stray.route, stray.car, this.fix.atMs + 1000);
-    const shared = this.route.index.near(fix, 5).find((pass) => Math.abs(pass.alongM - this.car.alongM) < 100);
-    this.car = { alongM: shared?.alongM ?? this.car.alongM, speedMps: stray.car.speedMps };
-    return fix;
+    stray.leftM -= ACROSS_COUNTRY_MPS;
+    if (stray.leftM <= 0) this.stray = undefined;
+    return this.across(stray.headingDeg);
   }
 
   private driveOn(): Fix {
