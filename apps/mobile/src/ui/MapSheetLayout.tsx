@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Easing, type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
 import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useIsWide } from '../theme/theme';
 import { floatingShadow, radius, size, space } from '../theme/tokens';
@@ -10,6 +10,12 @@ import { useVerticalDrag } from './useVerticalDrag';
 
 const HALF_SHARE = 0.56;
 const MAP_STRIP = size.target + 2 * space.sm;
+
+/** On the web a screen under another measures zero, and must stay as it is for the way back. */
+const heightTo =
+  (set: (height: number) => void) =>
+  ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    layout.height > 0 && set(layout.height);
 
 export interface MapSheetLayoutProps {
   /** Gets the edges of the map that the sheet and the system's bars cover. */
@@ -56,10 +62,7 @@ export function MapSheetLayout({
   const insets = useMemo(() => ({ top: safe.top, right: safe.right, bottom: covered, left }), [safe, covered, left]);
 
   return (
-    <View
-      style={[styles.layout, isWide && styles.sideBySide]}
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-    >
+    <View style={[styles.layout, isWide && styles.sideBySide]} onLayout={heightTo(setRoom)}>
       {room > 0 && (
         <>
           <View style={styles.map}>
@@ -76,7 +79,7 @@ export function MapSheetLayout({
             <View
               {...(!isWide && dragProps)}
 
-              onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+              onLayout={heightTo(setHeaderHeight)}
             >
               {!isWide && (
                 <Pressable
@@ -93,7 +96,7 @@ export function MapSheetLayout({
             </View>
             <View style={styles.body}>{children}</View>
             {footer && (
-              <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+              <View onLayout={heightTo(setFooterHeight)}>
                 <Footer>{footer}</Footer>
               </View>
             )}

@@ -1,0 +1,69 @@
+import { decodePolyline } from '@scenic/core/geo/polyline';
+import type { RouteSummary } from '@scenic/core/routes/route';
+import { Image } from 'expo-image';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { serverUrl } from '../api/serverUrl';
+import { makeStyles, useTheme } from '../theme/theme';
+import { radius } from '../theme/tokens';
+import { plateAround } from './plate';
+
+const PIXELS_PER_POINT = 2;
+
+interface RouteThumbnailProps {
+  route: Pick<RouteSummary, 'overviewPolyline' | 'markers'>;
+  size: number;
+}
+
+/** The route's real shape over its terrain. Without a line, only its landmarks are drawn. */
+export function RouteThumbnail({ route: { overviewPolyline, markers }, size }: RouteThumbnailProps): ReactNode {
+  const styles = useStyles();
+  const { scheme, colors } = useTheme();
+  const { bounds, path, dots } = useMemo(() => {
+    const line = overviewPolyline === null ? [] : decodePolyline(overviewPolyline);
+    const plate = plateAround(line.length > 0 ? line : markers, size);
+    return {
+      bounds: plate.bounds.map((degrees) => degrees.toFixed(4)).join(),
+      path: line
+        .map(plate.place)
+        .map(({ x, y }, i) => `${i === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
+        .join(''),
+      dots: (line.length > 0 ? [line[0], line[line.length - 1]] : markers).map(plate.place),
+    };
+  }, [overviewPolyline, markers, size]);
+
+  const pixels = size * PIXELS_PER_POINT;
+  const stroke = { d: path, fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
+  return (
+    <View aria-hidden style={[styles.plate, { width: size, height: size }]}>
+      <Image
+        source={`${serverUrl}/map/picture.webp?bounds=${bounds}&width=${pixels}&height=${pixels}&scheme=${scheme}`}
+        style={StyleSheet.absoluteFill}
+      />
+      <View>
+        <Svg width={size} height={size}>
+          {path !== '' && <Path {...stroke} stroke={colors.sheet} strokeWidth={4.5} />}
+          {path !== '' && <Path {...stroke} stroke={colors.accent} strokeWidth={2.25} />}
+          {dots.map(({ x, y }, i) => (
+            <Circle
+              key={i}
+              cx={x}
+              cy={y}
+              r={3}
+              fill={colors.sheet}
+              stroke={path ? colors.ink : colors.accent}
+              strokeWidth={1.75}
+            />
+          ))}
+        </Svg>
+      </View>
+      <View style={styles.frame} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  plate: { overflow: 'hidden', borderRadius: radius.plate, backgroundColor: colors.wash },
+  frame: { ...StyleSheet.absoluteFill, borderWidth: 1, borderColor: colors.outline, borderRadius: radius.plate },
+}));
