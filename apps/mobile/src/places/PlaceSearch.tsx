@@ -1,7 +1,7 @@
 import type { LatLng } from '@scenic/core/geo/latLng';
 import { distanceM } from '@scenic/core/geo/measure';
 import { MAX_SEARCH_CHARS } from '@scenic/core/places/contract';
-import type { FoundPlace } from '@scenic/core/places/place';
+import type { FoundPlace, PlaceKind } from '@scenic/core/places/place';
 import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -24,6 +24,9 @@ import type { NamedPoint } from './namedPoint';
 import { nameOfPoint } from './nameOfPoint';
 import { forgetRecentPlaces, rememberPlace, useRecentPlaces } from './recentPlaces';
 import { isSearchable, usePlaceSearch } from './usePlaceSearch';
+
+/** These are beside their town, and not in it. */
+const LIES_APART: PlaceKind[] = ['town', 'village', 'hamlet', 'pass', 'peak'];
 
 export interface PlaceSearchProps {
   title: string;
@@ -54,7 +57,10 @@ export function PlaceSearch({ title, near, onPick, onPickOnMap, onClose }: Place
       key={place.placeId}
       icon={KIND_ICONS[place.kind]}
       title={place.name}
-      subtitle={joinFacts(t(`places.kind.${place.kind}`), place.town)}
+      subtitle={joinFacts(
+        t(`places.kind.${place.kind}`),
+        place.town && (LIES_APART.includes(place.kind) ? t('places.search.near', { town: place.town }) : place.town),
+      )}
       value={near && format.distance(distanceM(near, place))}
       onPress={() => pick(place)}
     />

@@ -44,23 +44,32 @@ function parse(hours: string, country: string, now: Date): OpeningHours | null {
   }
 }
 
-/** The library lacks the holidays of some countries. Ordinary days are still worth knowing there. */
+const knowsHolidaysByCountry = new Map<string, boolean>();
+
+/** Asked once for each country, since the library prints a complaint each time that it lacks them. */
+function knowsHolidays(country: string, now: Date): boolean {
+  if (!knowsHolidaysByCountry.has(country)) knowsHolidaysByCountry.set(country, parse('PH off', country, now) !== null);
+  return knowsHolidaysByCountry.get(country)!;
+}
+
+/** Takes public holidays out of lists of days, then drops the rules that are about them alone. */
 const withoutHolidays = (hours: string) =>
   hours
-    .replace(/, ?[PS]H\b(?! (off|closed))|\b[PS]H, ?/g, '')
-    .split(/;|,(?= ?[PS]H\b)/)
-    .filter((rule) => !/\b[PS]H\b/.test(rule))
-    .join(';');
+    .replace(/(?<=Mo|Tu|We|Th|Fr|Sa|Su|\]) ?[,&] ?PH\b|\bPH, ?(?=[A-Z])/gi, '')
+    .replace(/(^|[;,])[^;,]*\bPH\b[^;]*/gi, '')
+    .replace(/^; */, '');
 
 function rulesOf(stated: string, place: LatLng, nowMs: number): OpeningHours | null {
   const hours = withSunTimes(stated, place, nowMs);
-  if (!hours) return null;
-  const country = /\b[PS]H\b/i.test(hours) ? (iso1A2Code([place.lng, place.lat])?.toLowerCase() ?? '') : '';
+  // School holidays differ from one region to the next.
+  if (!hours || /\bSH\b/.test(hours)) return null;
+  const country = /\bPH\b/i.test(hours) ? (iso1A2Code([place.lng, place.lat])?.toLowerCase() ?? '') : '';
   const key = `${country} ${hours}`;
   if (!rulesByText.has(key)) {
     if (rulesByText.size >= MAX_CACHED_RULES) rulesByText.clear();
     const now = new Date(nowMs);
-    rulesByText.set(key, parse(hours, country, now) ?? parse(withoutHolidays(hours), country, now));
+    // Where the holidays are unknown, ordinary days are still worth knowing.
+    rulesByText.set(key, parse(country && knowsHolidays(country, now) ? hours : withoutHolidays(hours), country, now));
   }
   return rulesByText.get(key) ?? null;
 }

@@ -30,12 +30,12 @@ interface Feature {
 function rowOf({ placeId, kind, tags, disc: { lat, lng } }: Feature, locate: Locate): PlaceRow {
   const isBranded = kind === 'fuel' || kind === 'charger';
   const name = cleanText(tags.name ?? tags.brand ?? (isBranded ? tags.operator : ''));
-  const { town, whereabouts } = locate({ lat, lng }, cleanText(tags['addr:city']));
+  const { town, whereabouts } = locate({ lat, lng, kind }, cleanText(tags['addr:city']));
   return {
     ...{ placeId, kind, name, lat, lng },
     otherNames: otherNamesOf(tags),
     importance: importanceOf(kind, tags),
-    town: kind === 'city' || (isSettlement(kind) && town === name) ? undefined : town,
+    town,
     whereabouts: name ? whereabouts : [],
     ...detailsOf(tags),
   };

@@ -18,7 +18,7 @@ export const isSettlement = (kind: PlaceKind): kind is SettlementKind => kind in
 
 export type Settlement = Pick<PlaceRow, 'name' | 'otherNames' | 'lat' | 'lng'> & { kind: SettlementKind };
 export type Whereabouts = Pick<PlaceRow, 'town' | 'whereabouts'>;
-export type Locate = (position: LatLng, statedTown?: string) => Whereabouts;
+export type Locate = (place: LatLng & { kind?: PlaceKind }, statedTown?: string) => Whereabouts;
 
 const namesOf = ({ name, otherNames = {} }: Settlement) => [name, ...(Object.values(otherNames) as string[])];
 const givesItsName = ({ kind }: Settlement) => kind !== 'district' && kind !== 'hamlet';
@@ -30,7 +30,10 @@ const givesItsName = ({ kind }: Settlement) => kind !== 'district' && kind !== '
 export function createLocator(settlements: readonly Settlement[]): Locate {
   const reaching = indexDiscs<Settlement & Disc>(settlements.map((town) => ({ ...town, radiusM: REACH_M[town.kind] })));
   return (position, statedTown) => {
+    // A village is near a town, and never the other way round.
+    const ownReachM = position.kind && isSettlement(position.kind) ? REACH_M[position.kind] : 0;
     const around = reaching(position)
+      .filter(({ radiusM }) => radiusM > ownReachM)
       .map((town) => ({ town, remoteness: distanceM(position, town) / town.radiusM }))
       .filter(({ remoteness }) => remoteness < 1)
       .sort((a, b) => a.remoteness - b.remoteness)

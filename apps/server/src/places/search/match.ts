@@ -14,9 +14,9 @@ const COST = {
   typo: 18,
   partOfName: 20,
   restOfName: 25,
-  unfinishedTown: 6,
-  otherTown: 6,
-  ownTown: 1,
+  unfinishedTown: 8,
+  otherTown: 8,
+  ownTown: 2,
   respaced: 2,
   reordered: 4,
 };
