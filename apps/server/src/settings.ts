@@ -31,6 +31,7 @@ const EnvironmentSchema = v.object({
   SMTP_URL: v.optional(address('smtp', 'smtps')),
   SCENIC_MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'Expected an address')), 'Scenic <scenic@localhost>'),
   SCENIC_SECRET: v.optional(v.pipe(v.string(), v.minLength(32, 'Expected 32 characters or more'))),
+  SCENIC_UNDERLAY_URL: v.optional(address('https', 'http')),
   SCENIC_CRASH_URL: v.optional(address('https', 'http')),
   SCENIC_RATE_LIMITS: v.optional(v.pipe(v.string(), v.toLowerCase(), v.picklist(['on', 'off'])), 'on'),
   SCENIC_LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),

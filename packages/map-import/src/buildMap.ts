@@ -1,7 +1,8 @@
-import { openTerrain } from '@scenic/basemap';
+import { BASEMAP_FORMAT_VERSION, openTerrain } from '@scenic/basemap';
 import { GRAPH_FORMAT_VERSION, graphFileChunks } from '@scenic/router';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { BasemapBuilder } from './basemap/basemapBuilder';
 import { openOsmFile } from './osm/openOsmFile';
 import { readOsm } from './osm/readOsm';
 import { startPlacesImport } from './places/placesImport';
@@ -10,10 +11,11 @@ import { createRoadsBuilder } from './roads/roadsBuilder';
 import { isTerrainFile, unpackTerrain } from './terrain/unpackTerrain';
 
 export const GRAPH_FILE = 'graph.bin';
+export const BASEMAP_FILE = 'basemap.bin';
 export const TERRAIN_FOLDER = 'terrain';
 
 /** A build of another version is made again from its sources. */
-export const MAP_FORMAT_VERSION = [GRAPH_FORMAT_VERSION, PLACES_FORMAT_VERSION].join('.');
+export const MAP_FORMAT_VERSION = [GRAPH_FORMAT_VERSION, BASEMAP_FORMAT_VERSION, PLACES_FORMAT_VERSION].join('.');
 
 export interface BuildOptions {
   /** Road extracts and elevation tiles, mixed. */
@@ -29,10 +31,13 @@ export async function buildMap({ inputs, outDir, onProgress }: BuildOptions): Pr
   const { heightAt } = openTerrain(path.join(outDir, TERRAIN_FOLDER));
 
   const roads = createRoadsBuilder();
+  const basemap = new BasemapBuilder();
   const places = startPlacesImport(outDir);
-  readOsm(sources, [...roads.consumers, places.consumer], (share) => onProgress?.('Reading the map', share));
+  readOsm(sources, [...roads.consumers, basemap, places.consumer], (share) => onProgress?.('Reading the map', share));
 
   const graph = roads.build({ heightAt, onProgress: (share) => onProgress?.('Building the road graph', share) });
   await writeFile(path.join(outDir, GRAPH_FILE), graphFileChunks(graph));
+  onProgress?.('Drawing the map');
+  await writeFile(path.join(outDir, BASEMAP_FILE), basemap.finish(graph));
   places.finish(graph);
 }

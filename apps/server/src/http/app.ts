@@ -3,6 +3,7 @@ import { Refusal } from '@scenic/core/api/errors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { addGpxImport } from '../gpx/http';
 import type { Services } from '../services';
+import { addTiles } from '../tiles/http';
 import { replyWithFailure } from './failures';
 import { handlers } from './handlers';
 import { MAX_BODY_BYTES, readBodiesAsJson } from './jsonBodies';
@@ -19,7 +20,11 @@ declare module 'fastify' {
 }
 
 /** What is not JSON in and out: tiles, uploads, downloads. Each is a Fastify plugin, with body parsers of its own. */
-const PLAIN_ROUTES: ((app: FastifyInstance, services: Services) => void | Promise<void>)[] = [addOpenApi, addGpxImport];
+const PLAIN_ROUTES: ((app: FastifyInstance, services: Services) => void | Promise<void>)[] = [
+  addTiles,
+  addOpenApi,
+  addGpxImport,
+];
 
 /** For all that is not a page: nothing in it may run, or be taken for another type. */
 const DATA_HEADERS = {

@@ -4,6 +4,7 @@ import path from 'node:path';
 export interface Terrain {
   /** Metres above sea level; NaN in a void or where there is no tile. */
   heightAt(lat: number, lng: number): number;
+  hasTile(south: number, west: number): boolean;
 }
 
 interface HeightTile {
@@ -12,7 +13,11 @@ interface HeightTile {
   side: number;
 }
 
+/** Holds a coarse copy of each tile, so that a view of a whole country reads little. */
+export const OVERVIEW_FOLDER = 'overview';
+
 const VOID = -32768;
+const MAX_FILLED_CELLS = 30;
 const CACHE_BYTES = 512 * 2 ** 20;
 
 export function terrainTileName(south: number, west: number): string {
@@ -45,29 +50,47 @@ function sample({ heightsM, side }: HeightTile, southward: number, eastward: num
   return known >= 0.5 ? sumM / known : NaN;
 }
 
+/** Grows the known ground into each void from its rim. Good enough to shade, though not to measure a climb. */
+function fillVoids({ heightsM, side }: HeightTile): void {
+  const knownAround = (at: number) =>
+    [at - 1, at + 1, at - side, at + side].map((near) => heightsM[near]).filter((heightM) => heightM > VOID);
+  let voids: number[] = [];
+  for (let at = heightsM.indexOf(VOID); at >= 0; at = heightsM.indexOf(VOID, at + 1)) voids.push(at);
+  for (let ring = 0; ring < MAX_FILLED_CELLS && voids.length > 0; ring++) {
+    const means = voids
+      .map(knownAround)
+      .map((known) => (known.length ? known.reduce((a, b) => a + b) / known.length : VOID));
+    voids.forEach((at, i) => (heightsM[at] = means[i]));
+    voids = voids.filter((at) => heightsM[at] === VOID);
+  }
+}
+
 /** The SRTM tiles in a folder, each read when it is first needed. */
-export function openTerrain(folder: string): Terrain {
+export function openTerrain(folder: string, { fillsVoids = false } = {}): Terrain {
   const tiles = new Map<number, HeightTile | null>();
   let heldBytes = 0;
 
-  function load(key: number, south: number, west: number): HeightTile | null {
+  function tileAt(south: number, west: number): HeightTile | null {
+    const key = (south + 90) * 360 + west + 180;
+    const held = tiles.get(key);
+    if (held !== undefined) return held;
     if (heldBytes > CACHE_BYTES) {
       tiles.clear();
       heldBytes = 0;
     }
     const tile = readTile(path.join(folder, terrainTileName(south, west)));
+    if (tile && fillsVoids) fillVoids(tile);
     heldBytes += tile?.heightsM.byteLength ?? 0;
     tiles.set(key, tile);
     return tile;
   }
 
   return {
+    hasTile: (south, west) => tileAt(south, west) !== null,
     heightAt(lat, lng) {
       const south = Math.floor(lat);
       const west = Math.floor(lng);
-      const key = (south + 90) * 360 + west + 180;
-      let tile = tiles.get(key);
-      if (tile === undefined) tile = load(key, south, west);
+      const tile = tileAt(south, west);
       return tile ? sample(tile, south + 1 - lat, lng - west) : NaN;
     },
   };

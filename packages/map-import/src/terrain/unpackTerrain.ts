@@ -1,4 +1,4 @@
-import { terrainTileName } from '@scenic/basemap';
+import { OVERVIEW_FOLDER, terrainTileName } from '@scenic/basemap';
 import { Refusal } from '@scenic/core/api/errors';
 import { unzipSync } from 'fflate';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
@@ -8,6 +8,7 @@ import { badFile } from '../osm/badFile';
 
 /** 3 and 1 arc-seconds. */
 const TILE_BYTES = [1201, 3601].map((side) => 2 * side * side);
+const OVERVIEW_SIDE = 301;
 const MAX_TILE_BYTES = Math.max(...TILE_BYTES);
 
 export const isTerrainFile = (file: string): boolean => /\.(hgt|zip|gz)$/i.test(file);
@@ -32,9 +33,18 @@ function tilesIn(file: string): [name: string, bytes: Uint8Array][] {
   return Object.entries(tiles);
 }
 
+function overviewOf(tile: Uint8Array): Uint8Array {
+  const side = Math.sqrt(tile.length / 2);
+  const step = (side - 1) / (OVERVIEW_SIDE - 1);
+  return Uint8Array.from({ length: 2 * OVERVIEW_SIDE ** 2 }, (_, byte) => {
+    const [row, column] = [Math.floor(byte / 2 / OVERVIEW_SIDE), (byte >> 1) % OVERVIEW_SIDE];
+    return tile[2 * step * (row * side + column) + (byte & 1)];
+  });
+}
+
 /** Checks each elevation file, and writes its tiles into `folder` unpacked and under their standard names. */
 export function unpackTerrain(files: string[], folder: string): void {
-  mkdirSync(folder, { recursive: true });
+  mkdirSync(path.join(folder, OVERVIEW_FOLDER), { recursive: true });
   for (const file of files) {
     let tiles: ReturnType<typeof tilesIn>;
     try {
@@ -50,6 +60,7 @@ export function unpackTerrain(files: string[], folder: string): void {
         );
       }
       writeFileSync(path.join(folder, tileNameOf(file, name)), bytes);
+      writeFileSync(path.join(folder, OVERVIEW_FOLDER, tileNameOf(file, name)), overviewOf(bytes));
     }
   }
 }
