@@ -25,7 +25,9 @@ function sampleGround({ pointAtM, pointHeightM, offGround }: RawProfile): Float6
   const heights = new Float64Array(Math.floor(lengthM / ELEVATION_STEP_M) + 1).fill(NaN);
   let sample = 0;
   let span = 0;
-  let [knownAtM, knownHeightM, voidM] = [0, NaN, 0];
+  let knownAtM = 0;
+  let knownHeightM = NaN;
+  let voidM = 0;
   for (let i = 0; i < pointAtM.length; i++) {
     const atM = pointAtM[i];
     const heightM = pointHeightM[i];
@@ -35,9 +37,9 @@ function sampleGround({ pointAtM, pointHeightM, offGround }: RawProfile): Float6
       voidM += i > 0 ? atM - pointAtM[i - 1] : 0;
       continue;
     }
-    const fromHeightM = Number.isNaN(knownHeightM) ? heightM : knownHeightM;
-    const slope = (heightM - fromHeightM) / (atM - knownAtM) || 0;
     for (; sample * ELEVATION_STEP_M <= atM; sample++) {
+      const fromHeightM = Number.isNaN(knownHeightM) ? heightM : knownHeightM;
+      const slope = (heightM - fromHeightM) / (atM - knownAtM) || 0;
       if (voidM <= MAX_VOID_M) heights[sample] = fromHeightM + slope * (sample * ELEVATION_STEP_M - knownAtM);
     }
     knownAtM = atM;
@@ -115,6 +117,6 @@ export function cleanElevation(profile: RawProfile): (number | null)[] {
   for (const span of profile.offGround) straighten(heights, span);
   forEachKnownRun(heights, flattenRipples);
   const elevation: (number | null)[] = [];
-  for (const heightM of heights) elevation.push(Number.isNaN(heightM) ? null : Math.round(heightM) | 0);
+  for (let i = 0; i < heights.length; i++) elevation.push(Number.isNaN(heights[i]) ? null : Math.round(heights[i]) | 0);
   return elevation;
 }

@@ -17,7 +17,7 @@ export interface Spans extends Pick<Directions, 'timeMarks' | 'speedLimits' | 't
 }
 
 function extend(spans: Span[], fromM: number, toM: number): void {
-  const last = spans[spans.length - 1] as Span | undefined;
+  const last = spans.length > 0 ? spans[spans.length - 1] : undefined;
   if (last?.toM === fromM) last.toM = toM;
   else spans.push({ fromM, toM });
 }
@@ -58,7 +58,7 @@ export function spansOf(graph: RoadGraph, pieces: readonly Piece[], trace: Trace
     if (flags & (SegmentFlag.tunnel | SegmentFlag.bridge | SegmentFlag.ferry)) extend(spans.offGround, fromM, toM);
     const kmh = graph.edgeSpeedLimitKmh[piece.edge];
     if (kmh === 0) continue;
-    const last = speedLimits.at(-1);
+    const last = speedLimits.length > 0 ? speedLimits[speedLimits.length - 1] : undefined;
     if (last?.toM === fromM && last.kmh === kmh) last.toM = toM;
     else speedLimits.push({ fromM, toM, kmh });
   }

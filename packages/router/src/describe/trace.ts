@@ -25,7 +25,8 @@ export interface Trace {
   readonly hairpinPoints: readonly number[];
 }
 
-export const toE6 = (e7: number): number => Math.round(e7 / 10);
+/** `Math.round(e7 / 10)` for whole numbers, without the division. */
+export const toE6 = (e7: number): number => Math.floor(e7 * 0.1 + 0.55) | 0;
 
 export const pieceAtM = (trace: Trace, piece: number): number => trace.pointAtM[trace.piecePoint[piece]];
 
@@ -66,7 +67,7 @@ class Pen {
   }
 
   addRoad({ edge, startM, endM, start, end }: RoadPiece, withStart: boolean): void {
-    const { segmentFirstPoint, segmentLengthM, pointAlongM, pointLatE7, pointLngE7 } = this.graph;
+    const { segmentFirstPoint, segmentLengthM, pointAlongM } = this.graph;
     const segment = segmentOf(edge);
     const lengthM = segmentLengthM[segment];
     const step = isBackward(edge) ? -1 : 1;
@@ -74,24 +75,43 @@ class Pen {
     const first = isBackward(edge) ? segmentFirstPoint[segment + 1] - 1 : segmentFirstPoint[segment];
     const last = isBackward(edge) ? segmentFirstPoint[segment] : segmentFirstPoint[segment + 1] - 1;
 
-    let point = first + step;
-    while (point !== last && step * (pointAlongM[point] - originM) <= startM) point += step;
-    if (withStart) this.addBetween(point - step, point, originM + step * startM, start);
-    else if (startM === 0) this.noteApex(first);
-    for (; point !== last && step * (pointAlongM[point] - originM) <= endM; point += step) {
-      this.add(toE6(pointLatE7[point]), toE6(pointLngE7[point]), this.groundAt(point));
-      this.noteApex(point);
+    if (!withStart && startM === 0 && endM >= lengthM) {
+      this.noteApex(first);
+      return this.addPoints(first + step, last + step, step);
     }
-    if (endM < lengthM) return this.addBetween(point - step, point, originM + step * endM, end);
-    this.add(toE6(pointLatE7[last]), toE6(pointLngE7[last]), this.groundAt(last));
-    if (startM < lengthM) this.noteApex(last);
+
+    let from = first + step;
+    while (from !== last && step * (pointAlongM[from] - originM) <= startM) from += step;
+    let to = from;
+    while (to !== last && step * (pointAlongM[to] - originM) <= endM) to += step;
+    if (withStart) this.addBetween(from - step, from, originM + step * startM, start);
+    else if (startM === 0) this.noteApex(first);
+    this.addPoints(from, endM < lengthM || startM === endM ? to : to + step, step);
+    if (endM < lengthM) this.addBetween(to - step, to, originM + step * endM, end);
   }
 
-  private noteApex(point: number): void {
+  /** The graph's points from `from` to just before `to`. Most of a route's time goes here. */
+  private addPoints(from: number, to: number, step: number): void {
+    const { pointLatE7, pointLngE7, pointHeightM, pointApex } = this.graph;
+    const { latE6, lngE6, heightM } = this;
+    let at = this.count - 1;
+    for (let point = from; point !== to; point += step) {
+      const lat = toE6(pointLatE7[point]);
+      const lng = toE6(pointLngE7[point]);
+      if (lat !== latE6[at] || lng !== lngE6[at]) at++;
+      latE6[at] = lat;
+      lngE6[at] = lng;
+      heightM[at] = pointHeightM[point] === NO_HEIGHT ? NaN : pointHeightM[point];
+      if (pointApex[point] !== Apex.none) this.noteApex(point, at);
+    }
+    this.count = at + 1;
+  }
+
+  private noteApex(point: number, at = this.count - 1): void {
     const apex = this.graph.pointApex[point];
     if (apex === Apex.none) return;
     this.bendCount++;
-    if (apex === Apex.hairpin) this.hairpinPoints.push(this.count - 1);
+    if (apex === Apex.hairpin) this.hairpinPoints.push(at);
   }
 
   private groundAt(point: number): number {

@@ -114,10 +114,21 @@ function lookAround(trip: Trip, from: number, to: number): Outlook {
   return outlook;
 }
 
+/** Most junctions are only side roads, none of which lies ahead, and need no closer look. */
+function passesSideRoads(graph: RoadGraph, from: number, to: number): boolean {
+  const node = graph.edgeToNode[from];
+  for (let arm = graph.nodeFirstArm[node]; arm < graph.nodeFirstArm[node + 1]; arm++) {
+    const edge = graph.armEdge[arm];
+    if (edge !== to && Math.abs(turnBetweenDeg(graph, from, edge)) <= AHEAD_DEG) return false;
+  }
+  return !isLink(graph, from) && !isLink(graph, to) && classOf(graph, to) <= classOf(graph, from);
+}
+
 /** The instruction for going from one edge into the next, if a driver needs one. Roundabouts are not its concern. */
 export function manoeuvreAt(trip: Trip, from: number, to: number): Manoeuvre | undefined {
   const { graph } = trip;
   const turnDeg = turnBetweenDeg(graph, from, to);
+  if (Math.abs(turnDeg) < STRAIGHT_DEG && passesSideRoads(graph, from, to)) return undefined;
   const goesOn = Math.abs(turnDeg) <= AHEAD_DEG;
   const { rival, joined, hasRoadAhead, hasNoEntryAhead, hasRoadOpposite, changesRoad } = lookAround(trip, from, to);
 

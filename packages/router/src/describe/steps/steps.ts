@@ -6,7 +6,7 @@ import { type Course, isRoad, meetAtNode, NO_EDGE, type RoadPiece } from '../cou
 import { sideOfLine, turnAcrossDeg } from '../side';
 import { pieceAtM, type Trace, tracePoint } from '../trace';
 import { isLink, manoeuvreAt } from './junction';
-import { modifierOf } from './manoeuvre';
+import { type Manoeuvre, modifierOf } from './manoeuvre';
 import { isNamed, isSameRoad, label } from './roads';
 import { miniRoundaboutExit, passesExit } from './roundabout';
 
@@ -21,6 +21,16 @@ const SLIP_ROAD_M = 1500;
 
 /** The instruction that led onto a slip road this short also covers the merge at its end. */
 const SHORT_SLIP_ROAD_M = 400;
+
+const SAME_JUNCTION_M = 25;
+
+/** Whether a manoeuvre is only the rest of the turn before it, as round a traffic island. */
+const carriesOn = (before: Step, { type, modifier }: Manoeuvre): boolean =>
+  (type === 'turn' || type === 'continue') &&
+  before.type !== 'arrive' &&
+  before.type !== 'exit roundabout' &&
+  (modifier === 'slight left' || modifier === 'slight right') &&
+  before.modifier?.endsWith(modifier.slice('slight '.length)) === true;
 
 /** Walks a course from junction to junction, and writes down what a driver must be told. */
 class StepWriter {
@@ -107,6 +117,10 @@ class StepWriter {
       return;
     }
     if (manoeuvre.type === 'merge' && before.type !== 'depart' && sinceM < SHORT_SLIP_ROAD_M) return;
+    if (sinceM < SAME_JUNCTION_M && this.turnedFrom !== NO_EDGE && carriesOn(before, manoeuvre)) {
+      label(graph, before, this.roadLedTo(piece), to);
+      return;
+    }
     const step = this.add(manoeuvre, piece);
     step.turnDeg = turnDeg;
     label(graph, step, manoeuvre.type === 'off ramp' ? to : this.roadLedTo(piece), to);
