@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { DIFFICULTIES, ROAD_TYPES } from '@scenic/core/routing/options';
 import { useQuery } from '@tanstack/react-query';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +14,17 @@ import type { Option } from '../ui/option';
 import { Sheet } from '../ui/Sheet';
 import { ListSkeleton } from '../ui/Skeleton';
 import type { RouteFilters } from './filters';
+import { NearMeChip } from './NearMeChip';
 
 interface FilterChipsProps {
   filters: RouteFilters;
   onChange: (changes: Partial<RouteFilters>) => void;
-  onNearMe: () => void;
 }
 
-export function FilterChips({ filters, onChange, onNearMe }: FilterChipsProps): ReactNode {
+export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode {
   const { t, i18n } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const countries = useQuery(queries.routes.countries.queryOptions());
   const countryOptions = (countries.data?.countries ?? [])
     .map((value) => ({ value, label: format.country(value) }))
@@ -30,6 +32,7 @@ export function FilterChips({ filters, onChange, onNearMe }: FilterChipsProps): 
 
   return (
     <ChipRow>
+      <Chip acts icon={Sparkles} label={t('suggestions.title')} onPress={() => navigation.navigate('Suggestions')} />
       {filters.area && <Chip selected icon={X} label={t('discover.inView')} onPress={() => onChange({ area: null })} />}
       <FilterChip
         title={t('discover.country')}
@@ -56,12 +59,7 @@ export function FilterChips({ filters, onChange, onNearMe }: FilterChipsProps): 
         values={filters.roadType}
         onChange={(roadType) => onChange({ roadType })}
       />
-      <Chip
-        icon={LocateFixed}
-        label={t('discover.nearMe')}
-        selected={filters.near !== null}
-        onPress={filters.near ? () => onChange({ near: null }) : onNearMe}
-      />
+      <NearMeChip near={filters.near} onChange={(near) => onChange({ near })} />
     </ChipRow>
   );
 }

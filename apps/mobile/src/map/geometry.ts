@@ -6,6 +6,9 @@ import type { MapLine } from './mapProps';
 const WORLD_PX_AT_ZOOM_0 = 512;
 const FINGER_PX = 16;
 
+/** A route without a map is shown with enough land around it to tell where it is. */
+export const LANDMARK_SPAN_M = 600_000;
+
 export const toLngLat = ({ lat, lng }: LatLng): [number, number] => [lng, lat];
 export const fromLngLat = ([lng, lat]: readonly number[]): LatLng => ({ lat, lng: ((lng + 540) % 360) - 180 });
 

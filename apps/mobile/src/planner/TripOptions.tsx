@@ -1,5 +1,5 @@
 import { AVOIDABLES } from '@scenic/core/routing/options';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../i18n/i18n';
 import { wallClockOf } from '../i18n/wallClock';
@@ -22,10 +22,11 @@ function tomorrowMorning(): Date {
 }
 
 /** The options in one line, so that none of them shapes a route unseen. */
-export function TripOptionsRow({ onPress }: { onPress: () => void }): ReactNode {
+export function TripOptionsRow(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const plan = usePlan();
+  const [isOpen, setOpen] = useState(false);
   const { vehicleType, drivingStyle, roadPrefs } = useSettings();
   const departure = departureOf(plan);
   const when = departure
@@ -38,11 +39,20 @@ export function TripOptionsRow({ onPress }: { onPress: () => void }): ReactNode 
     ...plan.avoid.map((what) => t(`planner.avoid.${what}`)),
   ];
   return (
-    <ListRow opens icon={VEHICLE_ICONS[vehicleType]} title={when} subtitle={details.join(' · ')} onPress={onPress} />
+    <>
+      <ListRow
+        opens
+        icon={VEHICLE_ICONS[vehicleType]}
+        title={when}
+        subtitle={details.join(' · ')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <TripOptionsSheet onClose={() => setOpen(false)} />}
+    </>
   );
 }
 
-export function TripOptionsSheet({ onClose }: { onClose: () => void }): ReactNode {
+function TripOptionsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const plan = usePlan();
   const departure = departureOf(plan);

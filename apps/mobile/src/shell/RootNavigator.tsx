@@ -4,6 +4,9 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useAccount } from '../account/accountStore';
 import { showWelcomeIfDue } from '../account/welcomeFlow';
 import { WelcomeScreen } from '../account/WelcomeScreen';
+import { NavigationScreen } from '../drive/NavigationScreen';
+import { ResumeOffer } from '../drive/ResumeOffer';
+import { RouteScreen } from '../route/RouteScreen';
 import { CreditsScreen } from '../settings/CreditsScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SuggestionsScreen } from '../suggestions/SuggestionsScreen';
@@ -45,11 +48,18 @@ export function RootNavigator(): ReactNode {
         screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Route" component={RouteScreen} />
         <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
+        <Stack.Screen
+          name="Navigation"
+          component={NavigationScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
       </Stack.Navigator>
+      <ResumeOffer />
     </NavigationContainer>
   );
 }

@@ -1,7 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import MapIcon from 'lucide-react-native/icons/map';
+import Route from 'lucide-react-native/icons/route';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscoverScreen } from '../discover/DiscoverScreen';
+import { PlannerScreen } from '../planner/PlannerScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
 import { useIsWide } from '../theme/theme';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
@@ -25,6 +29,8 @@ export function Tabs(): ReactNode {
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
+      <Tab.Screen name="Discover" component={DiscoverScreen} options={tab(t('common.tabs.discover'), MapIcon)} />
+      <Tab.Screen name="Planner" component={PlannerScreen} options={tab(t('common.tabs.planner'), Route)} />
       <Tab.Screen name="Profile" component={ProfileScreen} options={tab(t('common.tabs.profile'), UserRound)} />
     </Tab.Navigator>
   );

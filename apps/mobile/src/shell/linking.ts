@@ -17,6 +17,7 @@ export const linking: LinkingOptions<StackParams> = {
       Route: 'routes/:id',
       Welcome: 'welcome',
       Suggestions: 'suggestions',
+      Navigation: 'drive',
       Settings: 'settings',
       Credits: 'credits',
     },
