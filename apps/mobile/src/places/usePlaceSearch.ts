@@ -5,9 +5,7 @@ import { queries } from '../api/client';
 import { queryClient } from '../api/connection';
 import { useSettings } from '../settings/settingsStore';
 import { useDebounced } from '../ui/useDebounced';
-
-/** Ranking needs no more than the nearest kilometre, so no more leaves the phone. */
-const roughly = (degrees: number) => Math.round(degrees * 100) / 100;
+import { roughly } from './namedPoint';
 
 export const isSearchable = (text: string): boolean => text.trim().length >= 2;
 
@@ -24,7 +22,7 @@ export function usePlaceSearch(text: string, near?: LatLng): PlaceSearchState {
   const settled = useDebounced(text.trim(), 150);
   const optionsFor = (q: string) =>
     queries.places.geocode.queryOptions({
-      input: { q, language, ...(near && { lat: roughly(near.lat), lng: roughly(near.lng) }) },
+      input: { q, language, ...(near && roughly(near)) },
     });
   const query = useQuery({ ...optionsFor(settled), enabled: isSearchable(settled), placeholderData: keepPreviousData });
   return {

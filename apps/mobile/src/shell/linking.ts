@@ -13,7 +13,7 @@ export const linking: LinkingOptions<StackParams> = {
     // A screen that was opened by a link still has the tabs to go back to.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Discover: '', Planner: 'planner', Profile: 'profile' } },
+      Tabs: { screens: { Discover: '', Planner: 'planner', Pitstops: 'pitstops', Profile: 'profile' } },
       Route: 'routes/:id',
       Welcome: 'welcome',
       Suggestions: 'suggestions',

@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 export type TabParams = {
   Discover: undefined;
   Planner: undefined;
+  Pitstops: undefined;
   Profile: undefined;
 };
 

@@ -108,7 +108,7 @@ describe.runIf(hasShared() && hasOsmium())('a real extract', () => {
 
   test('is dated by its latest edit where its header has no date', () => {
     const undated = path.join(folder, 'undated.osm.pbf');
-    osmium('cat', extract, '-o', undated);
+    osmium('merge', extract, extract, '-o', undated);
     const latest = osmium('fileinfo', '-e', '-g', 'data.timestamp.last', extract).trim();
     expect(openOsmFile(undated).recency().editedAtS).toBe(Date.parse(latest) / 1000);
   });

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LatLng } from '@scenic/core/geo/latLng';
+import { distanceM } from '@scenic/core/geo/measure';
+import type { Venue } from '@scenic/core/places/place';
+import { MAX_STOPS } from '@scenic/core/routing/requests';
+import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../i18n/i18n';
+import { PlaceSheet } from '../places/PlaceSheet';
+import { canAddStop, withStop } from '../planner/plan';
+import { editPlan, usePlan } from '../planner/planStore';
+import { FactLine } from '../route/FactLine';
+import { space } from '../theme/tokens';
+import { Banner } from '../ui/Banner';
+import { Section } from '../ui/Section';
+import { toast } from '../ui/toast';
+import { perkText, venueIcon } from './venueText';
+
+interface VenueSheetProps {
+  venue: Venue;
+  near?: LatLng;
+  onClose: () => void;
+}
+
+export function VenueSheet({ venue, near, onClose }: VenueSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { name, lat, lng, kind, source, parkingCapacity, perks } = venue;
+
+  /** A plan that leads nowhere yet gets the venue as its end. */
+  function addStop() {
+    const stop = { lat, lng, name };
+    const plan = usePlan.getState();
+    if (plan.end && !canAddStop(plan)) toast(t('planner.stopLimit', { max: MAX_STOPS }));
+    else editPlan(() => ({ mode: 'trip', ...(plan.end ? withStop(plan, stop) : { end: stop }) }));
+    onClose();
+    navigation.navigate('Tabs', { screen: 'Planner' });
+  }
+
+  return (
+    <PlaceSheet
+      expectsHours
+      place={venue}
+      icon={venueIcon(kind)}
+      kind={t(`pitstops.kind.${kind}`)}
+      figures={[
+        {
+          label: t('pitstops.spacesLabel'),
+          value: parkingCapacity === null ? t('common.unknown') : format.number(parkingCapacity),
+        },
+        ...(near ? [{ label: t('places.figure.away'), value: format.distance(distanceM(near, venue)) }] : []),
+      ]}
+      onAddStop={addStop}
+      onClose={onClose}
+    >
+      {perks.length > 0 && (
+        <Section title={t('pitstops.perks')} gap={space.xs}>
+          {perks.map((perk) => (
+            <FactLine key={perk} icon={Check} color="scenic" text={perkText(perk, t)} />
+          ))}
+        </Section>
+      )}
+      {source === 'map' && (
+        <Banner icon={Info} color="inkSoft" title={t('pitstops.source.map')} text={t('pitstops.mapNote')} />
+      )}
+    </PlaceSheet>
+  );
+}
