@@ -32,6 +32,8 @@ export async function addWebApp(app: FastifyInstance, prefix: string, folder: st
   }
   await app.register(
     async (pages) => {
+      // The policy for data, set on every reply, would outrank the one that helmet sets for pages.
+      pages.addHook('onRequest', async (_request, reply) => void reply.removeHeader('content-security-policy'));
       await pages.register(fastifyHelmet, {
         contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY },
         // It would bind every port of this host name to HTTPS. That is for the proxy of a public service to decide.
