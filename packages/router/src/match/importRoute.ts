@@ -1,5 +1,6 @@
 import type { LatLng } from '@scenic/core/geo/latLng';
 import { measureLine } from '@scenic/core/geo/line';
+import { distanceM } from '@scenic/core/geo/measure';
 import { encodePolyline } from '@scenic/core/geo/polyline';
 import { type PackedRouteFile, unpackSegment } from '@scenic/core/gpx/pack';
 import type { ImportedRoute } from '@scenic/core/gpx/schema';
@@ -24,20 +25,25 @@ export interface ImportRequest {
   readonly vehicle?: Vehicle;
 }
 
-function differences(segments: readonly LatLng[][], findNear: FindNear): string[] {
-  return segments.flatMap((points) => {
-    const runs: string[] = [];
-    for (let i = 0, first = -1; i <= points.length; i++) {
-      // Most points lie on our line, which a short look shows.
-      const differs =
-        i < points.length && [4, 200].every((places) => findNear(points[i], DIFFERS_M, places).length === 0);
-      if (differs && first < 0) first = i;
-      if (differs || first < 0) continue;
-      runs.push(encodePolyline(points.slice(Math.max(0, first - 1), i + 1)));
+/** Most points lie on our line, which a look at the few nearest segments shows. */
+const differsAt = (point: LatLng, findNear: FindNear): boolean =>
+  [2, 200].every((places) => findNear(point, DIFFERS_M, places).length === 0);
+
+function differencesIn(points: readonly LatLng[], findNear: FindNear): string[] {
+  const runs: string[] = [];
+  let [tested, first] = [0, -1];
+  for (let i = 0; i < points.length; i++) {
+    const isLast = i === points.length - 1;
+    if (i > 0 && !isLast && distanceM(points[tested], points[i]) < DIFFERS_M) continue;
+    const differs = differsAt(points[i], findNear);
+    if (differs && first < 0) first = tested;
+    if (first >= 0 && (isLast || !differs)) {
+      runs.push(encodePolyline(points.slice(first, i + 1)));
       first = -1;
     }
-    return runs;
-  });
+    tested = i;
+  }
+  return runs;
 }
 
 /** Lays a file's line onto our roads, so that it navigates with instructions. It holds for any day. */
@@ -78,6 +84,6 @@ export function* importRoute(searcher: Searcher, { file, vehicle }: ImportReques
     navigable: pieces.some(isRoad),
     directions,
     original: segments.map(encodePolyline),
-    differences: pieces.some(isRoad) ? differences(segments, findNear) : [],
+    differences: pieces.some(isRoad) ? segments.flatMap((segment) => differencesIn(segment, findNear)) : [],
   };
 }

@@ -13,7 +13,7 @@ import { thinOut } from './observations';
 const MIN_CHAIN_M = 300;
 const SPACING_M = 40;
 /** A very long line is looked at less closely, so that the work stays bounded. */
-const MAX_OBSERVATIONS = 20_000;
+const MAX_OBSERVATIONS = 8000;
 const MAX_EXACT_PROBES = 50_000;
 
 export interface LayOptions {
