@@ -9,7 +9,6 @@ export * from './graph/landmarks';
 export * from './graph/roadGraph';
 export * from './graph/scenery';
 export * from './graph/texts';
-export * from './hierarchy/customise';
 export * from './hierarchy/hierarchyBound';
 export * from './places/detours';
 export * from './places/lineIndex';

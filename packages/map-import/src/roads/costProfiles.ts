@@ -1,5 +1,6 @@
 import { VEHICLES } from '@scenic/core/routing/options';
-import { COST_PROFILES, customise, type Ladder, PROFILE_NAMES, type RoadGraph, Trip } from '@scenic/router';
+import { COST_PROFILES, type Ladder, PROFILE_NAMES, type RoadGraph, STORED_BOUNDS, Trip } from '@scenic/router';
+import { customise } from './hierarchy/customise';
 
 /** Lays the ladders end to end, as `profileCosts` expects them. */
 function ladderColumns(ladders: readonly Ladder[], nodeCount: number) {
@@ -19,12 +20,15 @@ function ladderColumns(ladders: readonly Ladder[], nodeCount: number) {
 export function addCostProfiles(graph: RoadGraph): void {
   const edgeCount = graph.edgeToNode.length;
   const profileEdgeCost = new Float32Array(PROFILE_NAMES.length * edgeCount);
-  const trips = VEHICLES.map((vehicle) => new Trip(graph, { vehicle }, null));
-  const ladders = PROFILE_NAMES.flatMap((profile, index) => {
+  const edgeCosts = PROFILE_NAMES.map((profile, index) => {
     const edgeCost = profileEdgeCost.subarray(index * edgeCount, (index + 1) * edgeCount);
     const factorOf = COST_PROFILES[profile];
     for (let edge = 0; edge < edgeCount; edge++) edgeCost[edge] = graph.edgeDurationS[edge] * factorOf(graph, edge);
-    const { up, down } = customise(graph, trips, edgeCost);
+    return edgeCost;
+  });
+  const ladders = STORED_BOUNDS.flatMap(({ profile, avoid }) => {
+    const trips = VEHICLES.map((vehicle) => new Trip(graph, { vehicle, avoid }, null));
+    const { up, down } = customise(graph, trips, edgeCosts[PROFILE_NAMES.indexOf(profile)]);
     return [up, down];
   });
   Object.assign(graph, { profileEdgeCost, ...ladderColumns(ladders, graph.nodeCount) } satisfies Partial<RoadGraph>);

@@ -11,32 +11,36 @@ const GRADIENT = { free: 0.04, steepest: 0.14, slowing: 2.5, overAtLeastM: 150 }
 
 let pointMps = new Float64Array(256);
 
+const reachMps = (mps: number, overM: number): number => Math.sqrt(mps * mps + 2 * LENGTHWAYS * overM);
+
 /** Slows for each bend by its radius, braking before it and gathering speed after it. */
 function bendingS(graph: RoadGraph, segment: number, cruiseMps: number): number {
   const { pointLatE7, pointLngE7, pointAlongM } = graph;
   const first = graph.segmentFirstPoint[segment];
   const count = graph.segmentFirstPoint[segment + 1] - first;
   while (pointMps.length < count) pointMps = grown(pointMps);
-  const stepM = (i: number) => pointAlongM[first + i + 1] - pointAlongM[first + i];
-  const reachMps = (mps: number, overM: number) => Math.sqrt(mps * mps + 2 * LENGTHWAYS * overM);
   const eastScale = mPerDegLng(pointLatE7[first] / E7) / M_PER_DEG_LAT;
 
   pointMps[0] = cruiseMps;
   for (let i = 1, point = first + 1; i < count; i++, point++) {
-    pointMps[i] = Math.min(cruiseMps, reachMps(pointMps[i - 1], stepM(i - 1)));
+    pointMps[i] = Math.min(cruiseMps, reachMps(pointMps[i - 1], pointAlongM[point] - pointAlongM[point - 1]));
     if (i === count - 1) break;
     const ax = (pointLngE7[point] - pointLngE7[point - 1]) * eastScale;
     const ay = pointLatE7[point] - pointLatE7[point - 1];
     const bx = (pointLngE7[point + 1] - pointLngE7[point]) * eastScale;
     const by = pointLatE7[point + 1] - pointLatE7[point];
     const angle = Math.abs(Math.atan2(ax * by - ay * bx, ax * bx + ay * by));
-    const curveM = Math.min(CURVE_M.longest, Math.max(CURVE_M.shortest, (stepM(i - 1) + stepM(i)) / 2));
+    const curveM = Math.min(
+      CURVE_M.longest,
+      Math.max(CURVE_M.shortest, (pointAlongM[point + 1] - pointAlongM[point - 1]) / 2),
+    );
     pointMps[i] = Math.min(pointMps[i], Math.sqrt((SIDEWAYS * curveM) / angle));
   }
 
   let seconds = 0;
   for (let i = count - 2; i >= 0; i--) {
-    const [lengthM, out] = [stepM(i), pointMps[i + 1]];
+    const lengthM = pointAlongM[first + i + 1] - pointAlongM[first + i];
+    const out = pointMps[i + 1];
     const into = (pointMps[i] = Math.min(pointMps[i], reachMps(out, lengthM)));
     const ends = (into * into + out * out) / 2;
     const peak = Math.min(cruiseMps, Math.sqrt(ends + LENGTHWAYS * lengthM));

@@ -28,6 +28,7 @@ const TRIPS: RoutingOptions[] = [
   { departAt: '2027-07-14T10:00' },
   { departAt: '2027-01-17T10:00', vehicle: 'motorcycle' },
   { departAt: '2027-01-14T10:00', avoid: ['motorways', 'tolls'] },
+  { departAt: '2027-07-18T10:00', avoid: ['tolls'], vehicle: 'motorcycle' },
 ];
 
 const armsOf = (graph: RoadGraph, node: number) =>
@@ -125,4 +126,21 @@ describe.each(SEEDS)('in the random town of seed %i', (seed) => {
       expectSameCost(toward.toward('fastest', [{ node, cost: 0 }]).costAt(source), expected);
     });
   });
+});
+
+test('a long trip, whose search leans on its bound, costs at most 1% more than the best', () => {
+  const graph = importRoads([memorySource(randomTown(7, 14, 8000))]);
+  const finder = new Pathfinder(graph);
+  const [west, south, east, north] = graph.bounds;
+  const endAt = (share: number, lng: number) => {
+    const point = finder.index.near({ lat: south + share * (north - south), lng }, 20_000)[0];
+    return bothWays(graph, point);
+  };
+  const excesses = [0.1, 0.3, 0.5, 0.7, 0.9].flatMap((share) => {
+    const trip = Trip.from(graph, TRIPS[0], 0);
+    const query: Query = { trip, profile: 'fastest', from: endAt(share, west), to: endAt(1 - share, east) };
+    return finder.find(query).map(({ cost }) => cost / dijkstraCost(query) - 1);
+  });
+  expect(excesses.length).toBeGreaterThan(2);
+  expect(Math.max(...excesses)).toBeLessThan(0.01);
 });

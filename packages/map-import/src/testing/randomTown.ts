@@ -29,12 +29,12 @@ export interface RandomTown extends OsmData {
 }
 
 /** A skewed grid of `side` × `side` junctions, with gaps, odd roads and overlapping restrictions. */
-export function randomTown(seed: number, side: number): RandomTown {
+export function randomTown(seed: number, side: number, blockM = 400): RandomTown {
   const random = seededRandom(seed);
   const pick = <Item>(items: readonly Item[]) => items[Math.floor(random() * items.length)];
   const nodes = Array.from({ length: side * side }, (_, i) => ({
     id: i + 1,
-    ...offsetByM(IN_GERMANY, 400 * ((i % side) + 0.6 * random()), 400 * (Math.floor(i / side) + 0.6 * random())),
+    ...offsetByM(IN_GERMANY, blockM * ((i % side) + 0.6 * random()), blockM * (Math.floor(i / side) + 0.6 * random())),
     tags: random() < 0.06 ? pick(OBSTACLES) : undefined,
   }));
   const ways = nodes

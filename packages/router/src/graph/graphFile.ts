@@ -1,5 +1,5 @@
 import { Refusal } from '@scenic/core/api/errors';
-import { PROFILE_NAMES } from '../search/profiles';
+import { STORED_BOUNDS } from '../search/profiles';
 import { COLUMNS, type GraphColumns, type GraphFacts, type RoadGraph } from './roadGraph';
 
 /** Raise it when the meaning of stored values changes. A change of columns or profiles is noticed without it. */
@@ -18,7 +18,10 @@ function hashOf(text: string): number {
 
 export const GRAPH_FORMAT_VERSION =
   REVISION * 1e6 +
-  (hashOf([...COLUMN_NAMES.map((name) => name + COLUMNS[name][1].BYTES_PER_ELEMENT), ...PROFILE_NAMES].join()) % 1e6);
+  (hashOf(
+    [...COLUMN_NAMES.map((name) => name + COLUMNS[name][1].BYTES_PER_ELEMENT), JSON.stringify(STORED_BOUNDS)].join(),
+  ) %
+    1e6);
 
 interface Header {
   facts: GraphFacts;

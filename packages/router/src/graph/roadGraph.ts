@@ -75,7 +75,7 @@ export const COLUMNS = {
   /** The contraction hierarchy. Nodes are numbered by rank, and arcs lead upward in ascending order. */
   nodeFirstArc: ['other', Uint32Array],
   arcToNode: ['other', Uint32Array],
-  /** For each cost profile in turn, its edge costs and its two ladders; see `search/profiles.ts`. */
+  /** The edge costs of each profile in turn, and two ladders for each stored bound; see `search/profiles.ts`. */
   profileEdgeCost: ['other', Float32Array],
   ladderFirstRung: ['other', Uint32Array],
   rungToNode: ['other', Uint32Array],

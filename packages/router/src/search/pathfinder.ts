@@ -1,14 +1,25 @@
 import type { LatLng } from '@scenic/core/geo/latLng';
+import { distanceM } from '@scenic/core/geo/measure';
+import { nodeLatLng } from '../graph/edges';
 import type { RoadGraph } from '../graph/roadGraph';
 import { HierarchyBound } from '../hierarchy/hierarchyBound';
-import { TailoredCosts } from '../hierarchy/tailoredCosts';
 import { U_TURN_COST } from '../rules/turnTime';
 import { approachTo, targetsOf } from './approach';
 import type { Leg, Path } from './path';
+import { profileCosts } from './profiles';
 import type { Bound, Found, Query } from './query';
 import { Search } from './search';
 import { type RoadPoint, SegmentIndex } from './segmentIndex';
 import { arrivalsAt, departuresFrom, snap, type SnapOptions, turnedRound } from './snap';
+
+/**
+ * The bound leaves out turn times. They add up over a long trip, and the search then strays into every town on the
+ * way. Overstating the bound by about their share keeps it on course, for a route that is typically 0.01% dearer.
+ */
+const LEAN = { onLongTrips: 1.05, asLastResort: 1.7 };
+/** As the crow flies. */
+const LONG_TRIP_M = 60_000;
+const LAST_RESORT_STEPS = 500_000;
 
 export interface PathQuery extends Pick<Query, 'trip' | 'profile' | 'extraCost'> {
   readonly points: readonly RoadPoint[];
@@ -25,14 +36,12 @@ export class Pathfinder {
   readonly index: SegmentIndex;
   readonly search: Search;
   private readonly hierarchy: HierarchyBound;
-  private readonly tailored: TailoredCosts;
 
   /** `patience` is the number of steps after which a search counts as dragging on. */
   constructor(
     readonly graph: RoadGraph,
-    private readonly patience = 50_000,
+    private readonly patience = 30_000,
   ) {
-    this.tailored = new TailoredCosts(graph);
     this.index = new SegmentIndex(graph);
     this.search = new Search(graph);
     this.hierarchy = new HierarchyBound(graph);
@@ -44,7 +53,7 @@ export class Pathfinder {
 
   /** The hierarchy's bound toward the query's arrivals. It holds until the next call. */
   boundFor({ trip, profile, to }: Query): Bound {
-    const costs = this.tailored.costsFor(profile, trip);
+    const costs = profileCosts(this.graph, profile, trip.avoid);
     return this.hierarchy.toward(costs, targetsOf(to, trip.onBestDay(), costs.edgeCost, 0));
   }
 
@@ -53,19 +62,11 @@ export class Pathfinder {
    * A search that drags on has a bound that misses something, and starts again with a dearer, tighter one.
    */
   find(query: Query): Found[] {
-    const { search, tailored } = this;
-    const { trip, profile } = query;
-    search.begin(query, this.boundFor(query));
-    if (search.advance(this.patience)) return search.results();
-    if (tailored.canTailor(profile, trip)) {
-      // Tailoring takes about as long as this many steps.
-      if (search.advance(this.graph.nodeCount / 2)) return search.results();
-      tailored.tailor(profile, trip);
-      return this.find(query);
-    }
-    search.begin(query, this.approachBound(query));
-    search.advance();
-    return search.results();
+    const lean = this.isLong(query) ? LEAN.onLongTrips : 1;
+    if (this.run(query, this.boundFor(query), lean, this.patience)) return this.search.results();
+    const bound = this.approachBound(query);
+    if (!this.run(query, bound, lean, LAST_RESORT_STEPS)) this.run(query, bound, LEAN.asLastResort, Infinity);
+    return this.search.results();
   }
 
   /** The cheapest way through all the points. It turns round at one only where driving on would cost more. */
@@ -86,10 +87,23 @@ export class Pathfinder {
     }
   }
 
+  private run(query: Query, bound: Bound, lean: number, maxSteps: number): boolean {
+    // An overstated bound would give up on ways that are within `maxCost`.
+    const isExact = lean === 1 || query.maxCost !== undefined;
+    this.search.begin(query, isExact ? bound : { costAt: (node) => lean * bound.costAt(node) });
+    return this.search.advance(maxSteps);
+  }
+
+  private isLong({ from, to }: Query): boolean {
+    if (from.length === 0 || to.length === 0) return false;
+    const [start, end] = [from[0], to[0]].map(({ edge }) => nodeLatLng(this.graph, this.graph.edgeToNode[edge]));
+    return distanceM(start, end) > LONG_TRIP_M;
+  }
+
   /** A bound that also knows what closes the last kilometres to this trip, so that a dead end is known at once. */
   private approachBound(query: Query): Bound {
     const { trip, profile, to } = query;
-    const costs = this.tailored.costsFor(profile, trip);
+    const costs = profileCosts(this.graph, profile, trip.avoid);
     const onBestDay = trip.hasMetClosure ? this.find({ ...query, trip: trip.onBestDay() }).at(0) : undefined;
     const { inside, rim } = approachTo(
       to,

@@ -1,3 +1,4 @@
+import type { Avoidable } from '@scenic/core/routing/options';
 import { RoadClass, SegmentFlag } from '../graph/attributes';
 import type { RoadGraph } from '../graph/roadGraph';
 import { scenicCostFactor } from '../scenic/scenicCost';
@@ -22,6 +23,16 @@ export const COST_PROFILES = {
 export type ProfileName = keyof typeof COST_PROFILES;
 export const PROFILE_NAMES = Object.keys(COST_PROFILES) as ProfileName[];
 
+/**
+ * The bounds that the graph stores. One that counts on motorways would leave a long trip that avoids them to search
+ * half the map, so the usual wishes have their own. A trip takes the first that fits it.
+ */
+export const STORED_BOUNDS: readonly { profile: ProfileName; avoid: Avoidable[] }[] = [
+  { profile: 'fastest', avoid: ['motorways'] },
+  { profile: 'fastest', avoid: ['tolls'] },
+  ...PROFILE_NAMES.map((profile) => ({ profile, avoid: [] })),
+];
+
 /** The arcs of the hierarchy that matter for one cost in one direction, each listed at its lower node. */
 export interface Ladder {
   readonly nodeFirstRung: Uint32Array;
@@ -32,12 +43,15 @@ export interface Ladder {
 export interface ProfileCosts {
   /** Of driving the whole of a plain edge. */
   readonly edgeCost: Float32Array;
-  /** Lower bounds for any trip: from each node to higher ones, and from higher ones to it. */
+  /** Lower bounds: from each node to higher ones, and from higher ones to it. */
   readonly up: Ladder;
   readonly down: Ladder;
 }
 
-export function profileCosts(graph: RoadGraph, profile: ProfileName): ProfileCosts {
+export function profileCosts(graph: RoadGraph, profile: ProfileName, avoided: readonly Avoidable[] = []): ProfileCosts {
+  const bound = STORED_BOUNDS.findIndex(
+    (stored) => stored.profile === profile && stored.avoid.every((what) => avoided.includes(what)),
+  );
   const index = PROFILE_NAMES.indexOf(profile);
   const { nodeCount, edgeToNode, profileEdgeCost, ladderFirstRung, rungToNode, rungCost } = graph;
   const ladder = (run: number): Ladder => ({
@@ -47,7 +61,7 @@ export function profileCosts(graph: RoadGraph, profile: ProfileName): ProfileCos
   });
   return {
     edgeCost: profileEdgeCost.subarray(index * edgeToNode.length, (index + 1) * edgeToNode.length),
-    up: ladder(2 * index),
-    down: ladder(2 * index + 1),
+    up: ladder(2 * bound),
+    down: ladder(2 * bound + 1),
   };
 }

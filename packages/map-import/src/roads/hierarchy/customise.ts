@@ -1,6 +1,4 @@
-import type { RoadGraph } from '../graph/roadGraph';
-import type { Trip } from '../rules/trip';
-import type { Ladder, ProfileCosts } from '../search/profiles';
+import type { Ladder, ProfileCosts, RoadGraph, Trip } from '@scenic/router';
 
 /** For each arc of the hierarchy, the cost along it and against it. */
 interface ArcCosts {
@@ -59,7 +57,7 @@ function trueCosts({ nodeCount, nodeFirstArc, arcToNode }: RoadGraph, costs: Arc
   return { up, down };
 }
 
-/** Keeps the arcs that a cheapest way can use. Near the top of the hierarchy that is one in ten. */
+/** Keeps the arcs that a cheapest way can use. A search then looks at fewer than half as many. */
 function ladderOf(
   { nodeCount, nodeFirstArc, arcToNode }: RoadGraph,
   cost: Float32Array,
