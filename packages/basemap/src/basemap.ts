@@ -12,7 +12,7 @@ import { TERRAIN_TILE } from './style/style';
 import { hillshade } from './terrain/hillshade';
 import { openTerrain, OVERVIEW_FOLDER } from './terrain/terrain';
 import { encodeTile } from './vectorTile';
-import { boundsBox, type Box, TILE_PX, tileBox, type TileId, widened, worldWidthM } from './view';
+import { boundsBox, type Box, ringAround, TILE_PX, tileBox, type TileId, widened, worldWidthM } from './view';
 
 export interface BasemapFiles {
   /** What a `FeatureWriter` wrote. */
@@ -39,20 +39,6 @@ const DRAWN_LAYERS = LAYERS.filter((layer) => layer !== 'coast');
 
 let world: FeatureStore | undefined;
 
-const seaOver = ([minX, minY, maxX, maxY]: Box): Feature => ({
-  layer: 'sea',
-  properties: {},
-  parts: [
-    [
-      [minX, minY],
-      [maxX, minY],
-      [maxX, maxY],
-      [minX, maxY],
-      [minX, minY],
-    ],
-  ],
-});
-
 export function openBasemap({ features: buffer, terrainFolder, bounds }: BasemapFiles): Basemap {
   const outlines = (world ??= loadWorld());
   const features = openFeatureStore(buffer);
@@ -62,11 +48,9 @@ export function openBasemap({ features: buffer, terrainFolder, bounds }: Basemap
 
   function featuresIn(view: Box, zoom: number): Feature[] {
     const box = widened(view, (view[2] - view[0]) * TILE_BUFFER);
+    const sea: Feature = { layer: 'sea', properties: {}, parts: [ringAround(box)] };
     const rough = zoom < ROUGH_UNTIL_ZOOM ? outlines.within(box, zoom, ['border', 'label']) : [];
-    return clipFeatures(
-      [seaOver(box), ...landIn(box, zoom), ...rough, ...features.within(box, zoom, DRAWN_LAYERS)],
-      box,
-    );
+    return clipFeatures([sea, ...landIn(box, zoom), ...rough, ...features.within(box, zoom, DRAWN_LAYERS)], box);
   }
 
   function shade(box: Box, { width, height }: PictureSize, scheme: Scheme): Uint8Array {

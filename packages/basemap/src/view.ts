@@ -55,3 +55,11 @@ export function ringArea(ring: readonly Point[]): number {
 
 export const wound = (ring: Point[], isHole: boolean): Point[] =>
   ringArea(ring) < 0 === isHole ? ring : ring.toReversed();
+
+export const ringAround = ([minX, minY, maxX, maxY]: Box): Point[] => [
+  [minX, minY],
+  [maxX, minY],
+  [maxX, maxY],
+  [minX, maxY],
+  [minX, minY],
+];

@@ -2,7 +2,7 @@ import { create, type Font, type Glyph } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { PbfWriter } from 'pbf';
-import { Grid } from '../land/grid';
+import { Grid } from '../grid';
 import type { Point } from '../view';
 
 const FONT_STYLES = { 'serif-regular': '400Regular', 'serif-italic': '400Regular_Italic', 'serif-bold': '600SemiBold' };

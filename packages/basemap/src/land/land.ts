@@ -4,8 +4,8 @@ import { clipFeatures } from '../features/clip';
 import { type Feature, MAX_ZOOM } from '../features/feature';
 import type { FeatureStore } from '../features/featureStore';
 import type { Terrain } from '../terrain/terrain';
-import { type Box, overlap, type Point, ringArea, widened, worldWidthM, wound } from '../view';
-import { Grid } from './grid';
+import { type Box, overlap, type Point, ringArea, ringAround, widened, worldWidthM, wound } from '../view';
+import { Grid } from '../grid';
 import { type Inland, shoreOf } from './shore';
 
 export interface LandSources {
@@ -101,18 +101,16 @@ export function createLand({ features, world, terrain, region }: LandSources): (
   return (box, zoom) => {
     const outlines = clipFeatures(world.within(box, zoom, ['land']), widened(box, (box[2] - box[0]) / 16));
     if (zoom < EXACT_FROM_ZOOM || !overlap(box, nearRegion)) return outlines;
+    if (isDeepInland(box)) return [{ layer: 'land', properties: {}, parts: [ringAround(box)] }];
     const grid = new Grid(box, COLUMNS);
-    if (isDeepInland(box)) grid.values.fill(1);
-    else {
-      fillFromOutlines(grid, outlines);
-      const roadside = refine(grid);
-      const reach = roadside.reduce((most, here, at) => (grid.values[at] < 0 ? Math.max(most, here) : most), 0);
-      const roads = reach > 0 ? features.within(widened(box, reach), Math.max(zoom, 12), ['road']) : [];
-      for (const line of roads.filter(isOnGround).flatMap(({ parts }) => parts)) {
-        grid.alongLine(line, reach + 2 * grid.cell, (at, distance) => {
-          if (roadside[at] > 0) grid.values[at] = Math.max(grid.values[at], roadside[at] - distance);
-        });
-      }
+    fillFromOutlines(grid, outlines);
+    const roadside = refine(grid);
+    const reach = roadside.reduce((most, here, at) => (grid.values[at] < 0 ? Math.max(most, here) : most), 0);
+    const roads = reach > 0 ? features.within(widened(box, reach), zoom, ['road']) : [];
+    for (const line of roads.filter(isOnGround).flatMap(({ parts }) => parts)) {
+      grid.alongLine(line, reach + 2 * grid.cell, (at, distance) => {
+        if (roadside[at] > 0) grid.values[at] = Math.max(grid.values[at], roadside[at] - distance);
+      });
     }
     return contourOf(grid);
   };

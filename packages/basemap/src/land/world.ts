@@ -6,13 +6,32 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
-import { type FeatureStore, openFeatureStore } from '../features/featureStore';
-import { FeatureWriter } from '../features/featureWriter';
-import { type Point, ringArea, wound } from '../view';
+import type { Feature } from '../features/feature';
+import type { FeatureStore } from '../features/featureStore';
+import { partsAt } from '../features/thin';
+import { type Box, boxAround, overlap, pixelAt, type Point, ringArea, wound } from '../view';
 
 type Atlas = Topology<{ countries: GeometryCollection }>;
 
+interface Outline {
+  whole: Feature;
+  extent: Box;
+  minZoom: number;
+  byZoom: Feature[];
+}
+
 const ANTARCTICA = '010';
+const WHOLE_FROM_ZOOM = 6;
+const NAMERS = LANGUAGES.map(
+  (language) => [`name:${language}`, new Intl.DisplayNames(language, { type: 'region' })] as const,
+);
+
+const outline = (whole: Feature, minZoom = 0): Outline => ({
+  whole,
+  extent: boxAround(whole.parts[0]),
+  minZoom,
+  byZoom: [],
+});
 
 /** Outlines that cross the date line carry on past the map's edge, instead of jumping across it. */
 function project(line: Position[]): Point[] {
@@ -30,39 +49,48 @@ function centroid(ring: Point[]): Point {
   return centre;
 }
 
-function addCountryName(writer: FeatureWriter, numericCode: string, mainland: Point[]): void {
+function countryName(numericCode: string, mainland: Point[]): Outline[] {
   const code = iso31661NumericToAlpha2[numericCode];
-  if (!code) return;
-  const names = LANGUAGES.map((language) => [
-    `name:${language}`,
-    new Intl.DisplayNames(language, { type: 'region' }).of(code),
-  ]);
-  // A name appears once its country is about 60 pixels across.
-  const minZoom = Math.min(7, Math.max(1, Math.ceil(Math.log2(60 / 512 / Math.sqrt(ringArea(mainland))))));
-  writer.add(
-    { layer: 'label', properties: { kind: 'country', ...Object.fromEntries(names) }, parts: [[centroid(mainland)]] },
-    minZoom,
-  );
+  if (!code) return [];
+  const names = NAMERS.map(([key, namer]) => [key, namer.of(code)]);
+  // A name appears once its country is about 50 pixels across.
+  const minZoom = Math.min(7, Math.max(1, Math.round(Math.log2((50 * pixelAt(0)) / Math.sqrt(ringArea(mainland))))));
+  const properties = { kind: 'country', ...Object.fromEntries(names) };
+  return [outline({ layer: 'label', properties, parts: [[centroid(mainland)]] }, minZoom)];
 }
 
-/** Natural Earth's land, coasts, borders and country names, for where no extract is installed. */
+/**
+ * Natural Earth's land, borders and country names, for where no extract is installed. Each outline is thinned when a
+ * view first needs it, since thinning them all would hold up the first tile for seconds.
+ */
 export function loadWorld(): FeatureStore {
   const file = createRequire(import.meta.url).resolve('world-atlas/countries-10m.json');
   const atlas = JSON.parse(readFileSync(file, 'utf8')) as Atlas;
   const { countries } = atlas.objects;
-  const writer = new FeatureWriter();
 
-  for (const { id, geometry } of feature(atlas, countries).features) {
-    if (id === ANTARCTICA || (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon')) continue;
+  const outlines = feature(atlas, countries).features.flatMap(({ id, geometry }) => {
+    if (id === ANTARCTICA || (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon')) return [];
     const polygons = (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates).map((rings) =>
       rings.map((ring, i) => wound(project(ring), i > 0)),
     );
-    for (const parts of polygons) writer.add({ layer: 'land', properties: {}, parts }, 0);
-    const mainland = polygons.map(([outer]) => outer).reduce((a, b) => (ringArea(b) > ringArea(a) ? b : a));
-    addCountryName(writer, String(id), mainland);
-  }
+    const areas = polygons.map(([outer]) => ringArea(outer));
+    const [mainland] = polygons[areas.indexOf(Math.max(...areas))];
+    return [
+      ...polygons.map((parts) => outline({ layer: 'land', properties: {}, parts })),
+      ...countryName(String(id), mainland),
+    ];
+  });
   for (const line of mesh(atlas, countries, (a, b) => a !== b).coordinates) {
-    writer.add({ layer: 'border', properties: { kind: 'rough' }, parts: [project(line)] }, 0);
+    outlines.push(outline({ layer: 'border', properties: { kind: 'rough' }, parts: [project(line)] }));
   }
-  return openFeatureStore(new Uint8Array(Buffer.concat(writer.finish())).buffer);
+
+  return {
+    within: (box, zoom, layers) =>
+      outlines
+        .filter(({ whole, minZoom, extent }) => minZoom <= zoom && layers.includes(whole.layer) && overlap(extent, box))
+        .map(({ whole, byZoom }) =>
+          zoom >= WHOLE_FROM_ZOOM ? whole : (byZoom[zoom] ??= { ...whole, parts: partsAt(whole, zoom) }),
+        )
+        .filter(({ parts }) => parts.length > 0),
+  };
 }

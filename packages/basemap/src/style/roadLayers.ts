@@ -36,8 +36,8 @@ export function bestRoadsLayer(colors: MapColors): StyleLayer {
     layout: { 'line-join': 'round' },
     paint: {
       'line-color': colors.best,
-      'line-opacity': ['match', ['get', 'grade'], 1, 0.3, 2, 0.5, 0.72],
-      'line-width': byZoom({ 6: byGrade(1.5), 9: byGrade(3.4), 12: byGrade(7), 14: byGrade(11), 18: byGrade(30) }),
+      'line-opacity': ['match', ['get', 'grade'], 1, 0.3, 2, 0.45, 0.6],
+      'line-width': byZoom({ 6: byGrade(1.5), 9: byGrade(3.4), 12: byGrade(6.2), 14: byGrade(11), 18: byGrade(30) }),
     },
   };
 }

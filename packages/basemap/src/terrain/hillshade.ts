@@ -11,7 +11,8 @@ const FADE_DEG = 0.1;
 const channels = (hex: string): number[] => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 
 function fadeAt(terrain: Terrain, lat: number, lng: number): number {
-  const [south, west] = [Math.floor(lat), Math.floor(lng)];
+  const south = Math.floor(lat);
+  const west = Math.floor(lng);
   let distanceDeg = FADE_DEG;
   if (lat - south < distanceDeg && !terrain.hasTile(south - 1, west)) distanceDeg = lat - south;
   if (south + 1 - lat < distanceDeg && !terrain.hasTile(south + 1, west)) distanceDeg = south + 1 - lat;
@@ -55,8 +56,10 @@ export function hillshade(
       const at = (row + span) * stride + column + span;
       const east = (heightsM[at + span] - heightsM[at - span]) * gain;
       const south = (heightsM[at + span * stride] - heightsM[at - span * stride]) * gain;
-      const lit = Math.tanh(0.62 * (east + south) - 0.22 * Math.hypot(east, south)) || 0;
-      pixels.set(lit < 0 ? shadow : light, out);
+      const slope = 0.62 * (east + south) - 0.22 * Math.sqrt(east * east + south * south) || 0;
+      const lit = slope / Math.sqrt(1 + slope * slope);
+      const color = lit < 0 ? shadow : light;
+      for (let channel = 0; channel < 3; channel++) pixels[out + channel] = color[channel];
       const opacity = lit < 0 ? -lit * colors.shadowOpacity : lit * colors.lightOpacity;
       pixels[out + 3] = lit && 255 * opacity * fadeAt(terrain, lats[row + span], lngs[column + span]);
     }

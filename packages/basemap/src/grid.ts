@@ -1,4 +1,4 @@
-import { type Box, boxAround, type Point } from '../view';
+import type { Box, Point } from './view';
 
 /** Values at the centres of square cells, row by row. */
 export class Grid {
@@ -24,13 +24,13 @@ export class Grid {
   alongLine(line: Point[], radius: number, visit: (at: number, distance: number) => void): void {
     const { box, cell, columns, rows } = this;
     for (let i = 1; i < line.length; i++) {
-      const [[x, y], [toX, toY]] = [line[i - 1], line[i]];
-      const [dx, dy] = [toX - x, toY - y];
-      const [minX, minY, maxX, maxY] = boxAround([line[i - 1], line[i]]);
-      const firstColumn = Math.max(0, Math.floor((minX - radius - box[0]) / cell));
-      const endColumn = Math.min(columns, (maxX + radius - box[0]) / cell);
-      const endRow = Math.min(rows, (maxY + radius - box[1]) / cell);
-      for (let row = Math.max(0, Math.floor((minY - radius - box[1]) / cell)); row < endRow; row++) {
+      const [x, y] = line[i - 1];
+      const dx = line[i][0] - x;
+      const dy = line[i][1] - y;
+      const firstColumn = Math.max(0, Math.floor((x + Math.min(0, dx) - radius - box[0]) / cell));
+      const endColumn = Math.min(columns, (x + Math.max(0, dx) + radius - box[0]) / cell);
+      const endRow = Math.min(rows, (y + Math.max(0, dy) + radius - box[1]) / cell);
+      for (let row = Math.max(0, Math.floor((y + Math.min(0, dy) - radius - box[1]) / cell)); row < endRow; row++) {
         const fromY = this.yOf(row) - y;
         for (let column = firstColumn; column < endColumn; column++) {
           const fromX = this.xOf(column) - x;
