@@ -32,7 +32,8 @@ const CHOICE_M = 50;
 const COST_PER_M_OFF = 0.2;
 /** How much dearer than the best a way to an anchor may be, and still turn out to be the right one. */
 const KEEP_WITHIN_COST = 300;
-const LENGTH_TOLERANCE = { share: 0.15, km: 1 };
+/** A tenth for the estimate, and more for the ends: among hairpins, an anchor a little off is a long drive off. */
+const lengthToleranceKm = (lengthKm: number) => 0.1 * lengthKm + Math.min(2, 0.2 * lengthKm);
 /** Junctions and village streets often bear another name, or none. */
 const MIN_SHARE_ON_NAMED_ROADS = 0.8;
 /** Other roads count this many times their driving time on top, so that no tunnel or bypass draws the line away. */
@@ -64,7 +65,7 @@ function misfitOf(
   isNamed: (segment: number) => boolean,
 ): string | undefined {
   const drivenKm = pathLengthM(graph, path) / 1000;
-  if (Math.abs(drivenKm - lengthKm) > Math.max(LENGTH_TOLERANCE.km, LENGTH_TOLERANCE.share * lengthKm)) {
+  if (Math.abs(drivenKm - lengthKm) > lengthToleranceKm(lengthKm)) {
     return `it is ${drivenKm.toFixed(1)} km long on this map, not about ${lengthKm} km`;
   }
   let namedM = 0;

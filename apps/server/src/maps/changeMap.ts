@@ -4,7 +4,7 @@ import { mkdir, readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '@scenic/core/api/errors';
-import { MAP_FORMAT_VERSION } from '@scenic/map-import';
+import { MAP_FORMAT_VERSION, unpackTerrain } from '@scenic/map-import';
 import { sql } from 'kysely';
 import { type CatalogueEntry, readCatalogue } from '../catalogue/content';
 import { publishRoutes } from '../catalogue/publish';
@@ -77,6 +77,15 @@ async function makeBuild(
   return { buildId: id, routes };
 }
 
+/** Tiles that wait for their roads are read now, or a bad one would fail the import of a good extract later. */
+function checkElevation(dataDir: string, tiles: MapSource[]): void {
+  try {
+    for (const tile of tiles) unpackTerrain([keptFile(dataDir, tile)], buildFolder(dataDir, 'unused'));
+  } catch (error) {
+    throw inTermsOfOriginals(error, dataDir, tiles);
+  }
+}
+
 /** Does only what these sources and the catalogue call for, and says whether the map is a different one now. */
 async function bringInLine(installation: Installation, sources: MapSource[], progress: Progress): Promise<boolean> {
   const { db, settings } = installation;
@@ -85,6 +94,8 @@ async function bringInLine(installation: Installation, sources: MapSource[], pro
   const before = await db.selectFrom('activeMap').selectAll().executeTakeFirstOrThrow();
   const build = await selectActiveBuild(db, settings.dataDir);
   const keepsBuild = hasRoads(sources) ? build !== undefined && (await isUpToDate(build, sources)) : !build;
+
+  if (!hasRoads(sources)) checkElevation(settings.dataDir, sources);
 
   async function prepare(): Promise<Prepared> {
     if (!hasRoads(sources)) {

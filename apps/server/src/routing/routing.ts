@@ -46,7 +46,7 @@ async function startPool(folder: string, threads: number): Promise<Pool> {
   return pool;
 }
 
-export async function startRouting(map: LiveMap, threads: number, limitMs = ROUTING_LIMIT_MS): Promise<Routing> {
+export async function startRouting(map: LiveMap, threads: number): Promise<Routing> {
   const currentPool = await map.keep(
     ({ folder }) => startPool(folder, threads),
     (pool) => pool.close(),
@@ -64,11 +64,11 @@ export async function startRouting(map: LiveMap, threads: number, limitMs = ROUT
           reject(
             new Refusal(
               'ROUTING_UNAVAILABLE',
-              `No route was found within ${limitMs / 1000} s. Try again, or a shorter trip.`,
+              `No route was found within ${ROUTING_LIMIT_MS / 1000} s. Try again, or a shorter trip.`,
             ),
           );
           signal.emit('abort');
-        }, limitMs);
+        }, ROUTING_LIMIT_MS);
         ticket = queue.join(caller, () => {
           const pool = currentPool();
           if (pool) pool.run(task, { signal }).then(resolve, reject);

@@ -1,8 +1,8 @@
-import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import { createGunzip } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
 import { Refusal } from '@scenic/core/api/errors';
 import { hashFile } from '../../files';
 import { formatBytes, type Progress } from '../../progress';
@@ -14,7 +14,7 @@ import { tilesUnder } from './elevationTiles';
 import { fetchRegionIndex, findRegion, type Region } from './regionIndex';
 import { downloadFile, fetchText } from './transfer';
 
-export const downloadsFolder = (dataDir: string): string => mapsFolder(dataDir, 'downloads');
+const MAX_TILE_BYTES = 2 * 3601 ** 2;
 
 async function downloadExtract(
   region: Region,
@@ -48,7 +48,7 @@ async function downloadTile(url: string, file: string): Promise<boolean> {
     if (error instanceof Refusal && error.code === 'NOT_FOUND') return false;
     throw error;
   }
-  await pipeline(createReadStream(file), createGunzip().resume()).catch(async () => {
+  await promisify(gunzip)(await readFile(file), { maxOutputLength: MAX_TILE_BYTES }).catch(async () => {
     await rm(file);
     throw new Refusal('DOWNLOAD_FAILED', `${url} arrived damaged. Try again: what is whole is kept.`);
   });
@@ -65,7 +65,7 @@ export async function downloadRegions(
   progress('Fetching the list of regions');
   const index = await fetchRegionIndex(SCENIC_EXTRACTS_URL);
   const regions = new Set(given.map((text) => findRegion(index, text)));
-  const folder = downloadsFolder(dataDir);
+  const folder = mapsFolder(dataDir, 'downloads');
   await mkdir(folder, { recursive: true });
 
   const sources: NewSource[] = [];
