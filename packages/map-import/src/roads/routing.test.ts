@@ -90,6 +90,12 @@ describe('access', () => {
     expect(map.waysDriven('1', '2', { avoid: [what] })).toEqual(ROUND);
   });
 
+  test('a short toll bridge is avoided at the price of a long way round', () => {
+    const ways = { AB: road, BC: { ...road, toll: 'yes' }, CD: road, BEFC: road };
+    const map = importDrawing(`A1B-C2D${'\n'.repeat(150)}  E-F`, { cellM: 100, ways });
+    expect(map.waysDriven('1', '2', { avoid: ['tolls'] })).toEqual(ROUND);
+  });
+
   test('a ferry takes its stated time and a wait, and is used against the wish only where it must be', () => {
     const ferry = { route: 'ferry', motor_vehicle: 'yes', duration: '00:30' };
     const map = importDrawing('A1B------C2D', { cellM: 100, ways: { AB: road, BC: ferry, CD: road } });

@@ -10,7 +10,7 @@ const ENTRY_COST = { unpaved: 5400, byAccess: [0, 5400, 21_600, Infinity] };
 const RUNNING_FACTOR = { unpaved: 4, byAccess: [1, 3, 6, Infinity] };
 
 /** What the driver asked to avoid is used only where the way round is out of all proportion. */
-export const AVOIDED = { factor: 12, costPerEdge: 120 };
+export const AVOIDED = { factor: 12, entryCost: 5000 };
 
 export function runningFactor(graph: RoadGraph, edge: number, road: Access): number {
   const surface = graph.segmentFlags[edge >> 1] & SegmentFlag.unpaved ? RUNNING_FACTOR.unpaved : 1;

@@ -1,7 +1,7 @@
 import type { Avoidable, RoutingOptions, Vehicle } from '@scenic/core/routing/options';
-import { Access, BARRIER_SHIFT, unpackAccess, VEHICLE_SHIFT } from '../graph/access';
+import { Access, BARRIER_SHIFT, isEverDrivable, unpackAccess, VEHICLE_SHIFT } from '../graph/access';
 import { EdgeFlag, SegmentFlag } from '../graph/attributes';
-import { edgeZone } from '../graph/edges';
+import { edgeFromNode, edgeZone } from '../graph/edges';
 import type { RoadGraph } from '../graph/roadGraph';
 import { departureMs, toLocalMs } from './localTime';
 import { AVOIDED, entryCost, runningFactor } from './reluctance';
@@ -76,7 +76,7 @@ export class Trip {
   /** Paid on turning into the edge, and not by a trip that starts on it; Infinity where it is closed or barred. */
   entryCost(edge: number, elapsedS: number): number {
     const cost = entryCost(this.graph, edge, this.roadAccess(edge, elapsedS), this.barrierAccess(edge, elapsedS));
-    return this.avoids(edge) ? cost + AVOIDED.costPerEdge : cost;
+    return this.avoids(edge) && this.isReachedByOtherRoads(edge) ? cost + AVOIDED.entryCost : cost;
   }
 
   /** Of turning into the edge and driving as much of it as costs `profileCost`, leaving the turn itself aside. */
@@ -110,6 +110,16 @@ export class Trip {
   localMs(edge: number, elapsedS: number): number | null {
     if (this.departMs === null) return null;
     return toLocalMs(this.departMs + elapsedS * 1000, edgeZone(this.graph, edge).timeZone);
+  }
+
+  /** Whether a road that is not avoided leads to the start of the edge. */
+  private isReachedByOtherRoads(edge: number): boolean {
+    const { graph } = this;
+    const node = edgeFromNode(graph, edge);
+    for (let arm = graph.nodeFirstArm[node]; arm < graph.nodeFirstArm[node + 1]; arm++) {
+      if (!this.avoids(graph.armEdge[arm]) && isEverDrivable(graph, graph.armEdge[arm] ^ 1)) return true;
+    }
+    return false;
   }
 
   private scheduled(packed: number, schedule: number, part: keyof Schedule, edge: number, elapsedS: number): Access {
