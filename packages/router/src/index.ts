@@ -26,3 +26,4 @@ export * from './search/segmentIndex';
 export * from './search/snap';
 export * from './router';
 export * from './search/search';
+export type { FoundDrive } from './found/foundDrives';

@@ -11,6 +11,7 @@ import type {
 } from '@scenic/core/routing/requests';
 import { describePlan } from './describe/describe';
 import { planFastest } from './directions/fastest';
+import { type FoundDrive, foundDrives } from './found/foundDrives';
 import type { RoadGraph } from './graph/roadGraph';
 import { type Detour, type DetoursRequest, findDetours } from './places/detours';
 import { roadNameAt } from './places/roadName';
@@ -28,6 +29,7 @@ import { Pathfinder } from './search/pathfinder';
 export interface Router {
   directions(request: DirectionsRequest): Directions;
   loops(request: LoopsRequest): { loops: Directions[] };
+  foundDrives(): FoundDrive[];
   reroute(request: RerouteRequest): Reroute;
   check(request: PlannedLine): LineCheck;
   reverse(request: PlannedLine): Directions;
@@ -52,6 +54,7 @@ export function createRouter(graph: RoadGraph): Router {
       const fastest = planFastest(finder, request.waypoints, request);
       return describePlan(request.style === 'scenic' ? planScenic(roamer, fastest, request) : fastest);
     },
+    foundDrives: () => foundDrives(finder),
     loops: (request) => ({ loops: planLoops(roamer, tree, request).map(describePlan) }),
   };
 }

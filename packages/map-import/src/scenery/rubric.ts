@@ -1,5 +1,5 @@
 import type { RoadType } from '@scenic/core/routing/options';
-import { NodeFlag, RoadClass, type RoadGraph, scenicGrade, SegmentFlag } from '@scenic/router';
+import { RoadClass, type RoadGraph, scenicGrade, SegmentFlag } from '@scenic/router';
 import { ramp, type Surroundings } from './surroundings';
 
 /** A segment's surroundings, and what its road is like for some way before and after it. */
@@ -31,20 +31,18 @@ export const viewsOf = (at: Setting): number =>
 
 /** By `RoadClass`. */
 const CLASS_CALM = [0.05, 0.75, 0.95, 1, 1, 0.9, 0.2, 0.1, 0.15, 0.1, 0];
-const CALM = { inTown: 0.45, slowZone: 0.25, trafficLights: 0.5, oneWay: 0.6, rough: 0.7, unpaved: 0.2 };
+const CALM = { inTown: 0.55, slowZone: 0.25, trafficLights: 0.5, oneWay: 0.6, rough: 0.7, unpaved: 0.2 };
 const SLOW_ZONE_KMH = 32;
 
 export function calmOf(graph: RoadGraph, segment: number, town: number, isOneWay: boolean): number {
-  const { edgeSpeedLimitKmh, edgeToNode, nodeFlags } = graph;
+  const { edgeSpeedLimitKmh } = graph;
   const flags = graph.segmentFlags[segment];
   if (flags & SegmentFlag.tunnel) return 0;
   const limitKmh = Math.max(edgeSpeedLimitKmh[2 * segment], edgeSpeedLimitKmh[2 * segment + 1]);
   let calm = CLASS_CALM[flags & SegmentFlag.motorway ? RoadClass.motorway : graph.segmentClass[segment]];
   calm *= 1 - (1 - CALM.inTown) * town;
   if (limitKmh > 0 && limitKmh <= SLOW_ZONE_KMH) calm *= CALM.slowZone;
-  if ((nodeFlags[edgeToNode[2 * segment]] | nodeFlags[edgeToNode[2 * segment + 1]]) & NodeFlag.trafficLights) {
-    calm *= CALM.trafficLights;
-  }
+  if (flags & SegmentFlag.trafficLights) calm *= CALM.trafficLights;
   if (isOneWay) calm *= CALM.oneWay;
   if (flags & SegmentFlag.rough) calm *= CALM.rough;
   return flags & SegmentFlag.unpaved ? calm * CALM.unpaved : calm;

@@ -8,7 +8,7 @@ import { cutLeg, evenShares, joinStretches, spendOf } from './stretches';
 import { Taste } from './taste';
 
 /** An extra second has to buy this much joy, so that a dull region gets no detour for the sake of one. */
-const PRICE_PER_S = 0.25;
+const PRICE_PER_S = 0.1;
 /** The roads within reach of a stretch grow with the square of its time, so longer legs are improved in pieces. */
 const LONGEST_STRETCH_S = 80 * 60;
 /** Durations are stated in whole seconds, and the budget must hold between the stated ones too. */

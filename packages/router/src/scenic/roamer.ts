@@ -1,7 +1,7 @@
 import { haversineM } from '@scenic/core/geo/measure';
 import { edgeLengthM, latLngOnEdge } from '../graph/edges';
 import { E7, type RoadGraph } from '../graph/roadGraph';
-import type { Tier } from '../graph/scenery';
+import { Tier } from '../graph/scenery';
 import { HierarchyBound } from '../hierarchy/hierarchyBound';
 import type { Trip } from '../rules/trip';
 import { drivenM, type EdgePoint, type Leg } from '../search/path';
@@ -33,6 +33,8 @@ export interface Wish {
   readonly rate: (joy: number, spend: number) => number;
 }
 
+/** Where through roads offer so little choice, a back street may be the only way to a good road. */
+const FEW_LINKS = 600;
 const BACK_STREETS_WITHIN_M = 350;
 /** The sweep knows of closures only roughly, and nothing of restrictions via ways: a fault is barred and it runs again. */
 const MOST_TRIES = 3;
@@ -63,6 +65,7 @@ export class Roamer {
 
     for (let tries = 0; tries < MOST_TRIES; tries++) {
       network.cover(area);
+      if (network.linkCount < FEW_LINKS) network.cover({ ...area, leastTier: Tier.backStreet });
       const asItIs = rate(this.joyOf(outing.taste, stretch), spendOf(graph, [stretch], outing.gauge));
       const outcomes = sweep.run(limit, outing.price).filter(({ joy, spend }) => rate(joy, spend) > asItIs);
       if (outcomes.length === 0) break;

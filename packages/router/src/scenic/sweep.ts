@@ -8,8 +8,8 @@ export interface Outcome {
 }
 
 /** More layers tell ways apart more finely. A large network gets fewer, which bounds the work. */
-const LAYERS = { most: 24, fewest: 6 };
-const SLOTS = 160_000;
+const LAYERS = { most: 16, fewest: 6 };
+const SLOTS = 100_000;
 const State = { empty: 0, waiting: 1, done: 2 } as const;
 
 /**

@@ -12,17 +12,17 @@ interface Weights {
   /** Of the bends beyond `EASY_TWIST`, which are work. */
   readonly hardBend: number;
   readonly narrowLane: number;
+  /** For each instruction. A detour has two or more and must be worth them, which keeps out wiggles. */
+  readonly turn: number;
 }
 
 const WEIGHTS: Record<DrivingStyle | 'unstated', Weights> = {
-  spirited: { bend: 1, views: 0.08, hardBend: 0, narrowLane: 0 },
-  unstated: { bend: 0.7, views: 0.3, hardBend: 0, narrowLane: -0.01 },
-  relaxed: { bend: 0.25, views: 0.5, hardBend: -0.6, narrowLane: -0.04 },
+  spirited: { bend: 1, views: 0.08, hardBend: 0, narrowLane: 0, turn: -42 },
+  unstated: { bend: 0.7, views: 0.3, hardBend: 0, narrowLane: -0.01, turn: -60 },
+  relaxed: { bend: 0.25, views: 0.5, hardBend: -0.6, narrowLane: -0.04, turn: -80 },
 };
 const EASY_TWIST = 0.45;
-const PER_M = { preferred: 0.45, motorway: -0.03, town: -0.03, tunnel: -0.05, backStreet: -0.25 };
-/** What an instruction costs. A detour has two or more, so it must be worth that much: this keeps out wiggles. */
-const TURN = -90;
+const PER_M = { preferred: 0.45, motorway: -0.03, town: -0.03, tunnel: -0.05, backStreet: -0.1 };
 const TURN_DEG = { slight: 22, plain: 40, sharp: 125 };
 
 /** What one driver makes of each road and each turn. */
@@ -59,16 +59,17 @@ export class Taste {
   ofTurn(from: number, to: number): number {
     const { graph } = this;
     const { segmentFlags, segmentClass, segmentName, segmentRef } = graph;
+    const { turn } = this.weights;
     const a = from >> 1;
     const b = to >> 1;
     if (segmentFlags[a] & SegmentFlag.roundabout) return 0;
-    if (segmentFlags[b] & ~segmentFlags[a] & (SegmentFlag.roundabout | SegmentFlag.link)) return TURN;
+    if (segmentFlags[b] & ~segmentFlags[a] & (SegmentFlag.roundabout | SegmentFlag.link)) return turn;
     const turnDeg = Math.abs(turnBetweenDeg(graph, from, to));
     if (turnDeg < TURN_DEG.slight || armCount(graph, graph.edgeToNode[from]) < 3) return 0;
-    if (turnDeg > TURN_DEG.sharp) return 2 * TURN;
+    if (turnDeg > TURN_DEG.sharp) return 2 * turn;
     const isSameRoad =
       segmentClass[a] === segmentClass[b] && segmentRef[a] === segmentRef[b] && segmentName[a] === segmentName[b];
-    return (turnDeg < TURN_DEG.plain ? TURN / 2 : TURN) * (isSameRoad ? 0.5 : 1);
+    return (turnDeg < TURN_DEG.plain ? turn / 2 : turn) * (isSameRoad ? 0.5 : 1);
   }
 
   ofLeg(leg: Leg): number {
