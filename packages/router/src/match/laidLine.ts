@@ -59,7 +59,9 @@ export function cutAt(graph: RoadGraph, line: LaidLine, cutsM: readonly number[]
   const sortedM = [...cutsM].sort((a, b) => a - b);
   const result: Laid[] = [];
   let next = 0;
-  for (let { piece, fromM, toM } of line) {
+  for (const laid of line) {
+    const { toM } = laid;
+    let { piece, fromM } = laid;
     for (; next < sortedM.length && sortedM[next] < toM - SAME_PLACE_M; next++) {
       const cutM = sortedM[next];
       if (cutM <= fromM + SAME_PLACE_M) continue;
