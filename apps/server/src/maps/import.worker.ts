@@ -1,10 +1,10 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import type { Bounds } from '@scenic/core/geo/latLng';
 import { buildMap } from '@scenic/map-import';
-import { Pathfinder, readGraph } from '@scenic/router';
+import { createRouter, Pathfinder, readGraph } from '@scenic/router';
 import type { CatalogueEntry } from '../catalogue/content';
 import { resolveRoute } from '../catalogue/resolve';
-import { curatedRow } from '../catalogue/rows';
+import { curatedRow, foundRow } from '../catalogue/rows';
 import { asRefused, type Outcome } from '../outcome';
 import type { Progress } from '../progress';
 import type { NewRoute } from '../routes/lineColumns';
@@ -33,7 +33,8 @@ async function run({ folder, inputs, catalogue }: ImportJob): Promise<ImportResu
   const graph = readGraph(await loadGraphBuffer(folder));
   const finder = new Pathfinder(graph);
   const curated = catalogue.map((entry) => curatedRow(entry, resolveRoute(finder, entry)));
-  return { bounds: graph.bounds, routes: curated };
+  const found = createRouter(graph).foundDrives().map(foundRow);
+  return { bounds: graph.bounds, routes: [...curated, ...found] };
 }
 
 send(await run(workerData as ImportJob).then((value) => ({ value }), asRefused));
