@@ -1,3 +1,4 @@
+import type { Bounds } from '@scenic/core/geo/latLng';
 import type { Venue } from '@scenic/core/places/place';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,14 +10,13 @@ import { useIsWide } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { MapSheetLayout } from '../ui/MapSheetLayout';
 import { Text } from '../ui/Text';
+import { spreadOut } from './spreadOut';
 import { useVenues, type VenueFilters } from './useVenues';
 import { VenueChips } from './VenueChips';
 import { VenueList } from './VenueList';
 import { VenueSheet } from './VenueSheet';
 import { venueIcon } from './venueText';
 
-/** Each marker is a view of its own, so a long list shows only its top on the map. */
-const MAX_MARKERS = 150;
 /** The map frames only the top of the list, and so stays put as more of it loads. */
 const FRAMED = { best: 50, nearest: 6 };
 const ONE_VENUE_SPAN_M = 2500;
@@ -28,6 +28,7 @@ export function PitstopsScreen(): ReactNode {
   const [opened, setOpened] = useState<Venue>();
   /** Picked from the list. It stays marked after its sheet closes, to show where it is. */
   const [shown, setShown] = useState<Venue>();
+  const [panned, setPanned] = useState<{ from?: string; to: Bounds }>();
   const query = useVenues(filters);
   const venues = query.data ?? [];
   const { near } = filters;
@@ -37,7 +38,10 @@ export function PitstopsScreen(): ReactNode {
     setShown(undefined);
   }
 
-  const onMap = venues.filter(({ id }, i) => i < MAX_MARKERS || id === shown?.id);
+  const framed = shown ? [shown] : near ? [near, ...venues.slice(0, FRAMED.nearest)] : venues.slice(0, FRAMED.best);
+  const fit = boundsAround(framed, ONE_VENUE_SPAN_M);
+  const view = panned && panned.from === fit?.join() ? panned.to : fit;
+  const onMap = view ? spreadOut(shown ? [shown, ...venues] : venues, view) : [];
   const markers = onMap.map((venue): MapMarker => ({
     id: venue.id,
     at: venue,
@@ -47,7 +51,6 @@ export function PitstopsScreen(): ReactNode {
     selected: venue.id === (opened ?? shown)?.id,
     onPress: () => setOpened(venue),
   }));
-  const framed = shown ? [shown] : near ? [near, ...venues.slice(0, FRAMED.nearest)] : venues.slice(0, FRAMED.best);
 
   return (
     <>
@@ -56,7 +59,8 @@ export function PitstopsScreen(): ReactNode {
           <MapView
             showBestRoads
             insets={insets}
-            fit={boundsAround(framed, ONE_VENUE_SPAN_M)}
+            fit={fit}
+            onUserView={(to) => setPanned({ from: fit?.join(), to })}
             markers={markers}
             driver={near && { ...near, headingDeg: null }}
             onPress={() => setShown(undefined)}

@@ -110,7 +110,7 @@ function VenueRow({ venue, near, onPress }: { venue: Venue; near?: LatLng; onPre
       onPress={onPress}
     >
       {features !== '' && (
-        <Text variant="small" color="scenic" numberOfLines={2}>
+        <Text variant="small" numberOfLines={2}>
           {features}
         </Text>
       )}

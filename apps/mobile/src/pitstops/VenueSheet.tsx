@@ -4,17 +4,17 @@ import { distanceM } from '@scenic/core/geo/measure';
 import type { Venue } from '@scenic/core/places/place';
 import { MAX_STOPS } from '@scenic/core/routing/requests';
 import Check from 'lucide-react-native/icons/check';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../i18n/i18n';
+import { KIND_ICONS } from '../places/kinds';
 import { PlaceSheet } from '../places/PlaceSheet';
 import { canAddStop, withStop } from '../planner/plan';
 import { editPlan, usePlan } from '../planner/planStore';
 import { FactLine } from '../route/FactLine';
 import { space } from '../theme/tokens';
-import { Banner } from '../ui/Banner';
 import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
 import { toast } from '../ui/toast';
 import { perkText, venueIcon } from './venueText';
 
@@ -46,26 +46,27 @@ export function VenueSheet({ venue, near, onClose }: VenueSheetProps): ReactNode
       place={venue}
       icon={venueIcon(kind)}
       kind={t(`pitstops.kind.${kind}`)}
-      figures={[
-        {
-          label: t('pitstops.spacesLabel'),
-          value: parkingCapacity === null ? t('common.unknown') : format.number(parkingCapacity),
-        },
-        ...(near ? [{ label: t('places.figure.away'), value: format.distance(distanceM(near, venue)) }] : []),
-      ]}
+      figures={near ? [{ label: t('places.figure.away'), value: format.distance(distanceM(near, venue)) }] : []}
       onAddStop={addStop}
       onClose={onClose}
     >
-      {perks.length > 0 && (
-        <Section title={t('pitstops.perks')} gap={space.xs}>
-          {perks.map((perk) => (
-            <FactLine key={perk} icon={Check} color="scenic" text={perkText(perk, t)} />
-          ))}
-        </Section>
-      )}
-      {source === 'map' && (
-        <Banner icon={Info} color="inkSoft" title={t('pitstops.source.map')} text={t('pitstops.mapNote')} />
-      )}
+      <Section title={t('pitstops.perks')} gap={space.xs}>
+        <FactLine
+          icon={KIND_ICONS.parking}
+          color="inkSoft"
+          text={
+            parkingCapacity === null ? t('pitstops.spacesUnknown') : t('pitstops.spaces', { count: parkingCapacity })
+          }
+        />
+        {perks.map((perk) => (
+          <FactLine key={perk} icon={Check} color="scenic" text={perkText(perk, t)} />
+        ))}
+        {source === 'map' && (
+          <Text variant="small" color="inkSoft">
+            {t('pitstops.source.map')}. {t('pitstops.mapNote')}
+          </Text>
+        )}
+      </Section>
     </PlaceSheet>
   );
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@scenic/core/api/errors';
 import { measureLine, type MeasuredLine, pointAt } from '@scenic/core/geo/line';
+import { distanceM } from '@scenic/core/geo/measure';
 import { decodePolyline } from '@scenic/core/geo/polyline';
 import type { AlongRequest } from '@scenic/core/places/contract';
 import { FUEL_GAP_M, type PoiAlong, type PoiCategory, type RefuelGap } from '@scenic/core/places/place';
@@ -27,6 +28,9 @@ const THINNING = { stretches: 60, minStretchM: 500, keptPerStretch: 3, maxRefuel
 
 /** What a missing name counts as when choosing them. */
 const NAMELESS_M = 100;
+/** Maps often hold a station both as a point and as its roof. */
+const SAME_PLACE_M = 60;
+const OUTDONE = { fromDetourM: 800, withinM: 4000 };
 
 export interface PlacesAlong {
   results: PoiAlong[];
@@ -40,17 +44,32 @@ function circlesOver(line: MeasuredLine, { fromM, toM }: Span, corridorM: number
   }));
 }
 
+const isMappedTwice = (poi: PoiRow, other: PoiRow) =>
+  (!poi.name || poi.name === other.name) && distanceM(poi, other) < SAME_PLACE_M;
+
 function thinned(pois: readonly PoiRow[], index: LineIndex, stretchM: number): PoiRow[] {
-  const kept = new Map<string, number>();
-  return pois
+  const stretches = new Map<string, PoiRow[]>();
+  const nearestFirst = pois
     .map((poi) => ({ poi, ...index.nearest(poi) }))
     .filter(({ poi, offM }) => offM <= CORRIDOR_M[poi.category])
-    .sort((a, b) => a.offM + (a.poi.name ? 0 : NAMELESS_M) - (b.offM + (b.poi.name ? 0 : NAMELESS_M)))
-    .filter(({ poi, alongM }) => {
-      const key = `${poi.category} ${Math.floor(alongM / stretchM)}`;
-      return kept.set(key, (kept.get(key) ?? 0) + 1).get(key)! <= THINNING.keptPerStretch;
-    })
-    .map(({ poi }) => poi);
+    .sort((a, b) => a.offM + (a.poi.name ? 0 : NAMELESS_M) - (b.offM + (b.poi.name ? 0 : NAMELESS_M)));
+  for (const { poi, alongM } of nearestFirst) {
+    const key = `${poi.category} ${Math.floor(alongM / stretchM)}`;
+    const kept = stretches.get(key) ?? [];
+    if (kept.length < THINNING.keptPerStretch && !kept.some((other) => isMappedTwice(poi, other))) {
+      stretches.set(key, [...kept, poi]);
+    }
+  }
+  return [...stretches.values()].flat();
+}
+
+/** Nobody drives far for fuel or parking when the same lies beside the road a little further on. */
+function isOutdone(poi: PoiRow & Detour, ahead: readonly (PoiRow & Detour)[], position: number): boolean {
+  if (poi.detourM < OUTDONE.fromDetourM || !['fuel', 'parking'].includes(poi.category)) return false;
+  for (let i = position + 1; i < ahead.length && ahead[i].alongM - poi.alongM < OUTDONE.withinM; i++) {
+    if (ahead[i].category === poi.category && ahead[i].detourM < poi.detourM / 3) return true;
+  }
+  return false;
 }
 
 /** `stations` are in order along the line. */
@@ -102,7 +121,8 @@ export async function findPlacesAlong(
       })),
     )
     .filter(({ alongM }) => alongM >= rest.fromM)
-    .sort((a, b) => a.alongM - b.alongM || a.detourM - b.detourM);
+    .sort((a, b) => a.alongM - b.alongM || a.detourM - b.detourM)
+    .filter((poi, i, all) => !isOutdone(poi, all, i));
 
   // Where the map shows nothing at all beside the line, it is the map that is empty, and not the land.
   const isSurveyed = stations.length + others.filter(({ category }) => category !== 'parking').length > 0;

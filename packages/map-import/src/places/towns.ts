@@ -41,6 +41,7 @@ export function createLocator(settlements: readonly Settlement[]): Locate {
     const home = around.find(givesItsName) ?? around.at(0);
     const likely = around.filter((town, i) => i < MAX_WHEREABOUTS || town === home || town.kind === 'city');
     const whereabouts = new Set([...(statedTown ? [statedTown] : []), ...likely.flatMap(namesOf)]);
-    return { town: statedTown || home?.name, whereabouts: [...whereabouts] };
+    const stated = around.find(({ name }) => name.toLowerCase() === statedTown?.toLowerCase())?.name ?? statedTown;
+    return { town: stated || home?.name, whereabouts: [...whereabouts] };
   };
 }

@@ -4,7 +4,7 @@ import type { Language } from '@scenic/core/profile/settings';
 import type { Db } from '../../db/schema';
 import { selectCandidates } from './candidates';
 import { parseCoordinates } from './coordinates';
-import { CLEAN_MATCH_COST } from './match';
+import { CLEAN_MATCH_COST, WEAK_MATCH_COST } from './match';
 import { phrasesOf, typedWordsOf, withoutCountry } from './phrase';
 import { rank, type Ranked } from './rank';
 
@@ -51,5 +51,6 @@ export async function geocode(db: Db, buildId: number | undefined, query: Search
     const others = await search(db, buildId, shorter, query);
     if (results.length === 0 || isClean(others)) results = others;
   }
-  return results.map(({ place }) => place);
+  const worstCost = isClean(results) ? WEAK_MATCH_COST : Infinity;
+  return results.filter(({ matchCost }) => matchCost <= worstCost).map(({ place }) => place);
 }

@@ -23,6 +23,8 @@ const COST = {
 
 /** Below this, every word was found as typed and made up a whole name. */
 export const CLEAN_MATCH_COST = COST.typo;
+/** Above this, a match rests on a word or two such as `la`, and is noise beside a clean one. */
+export const WEAK_MATCH_COST = COST.partOfName + 0.9 * COST.restOfName;
 
 const isSame = (typed: string, word: string) =>
   typed === word || readingsOf(typed).includes(word) || readingsOf(word).includes(typed);

@@ -23,9 +23,14 @@ export function cellTermsAround(position: LatLng): string[] {
   return [-1, 0, 1].flatMap((north) => [-1, 0, 1].map((east) => TERM.cell(row + north, column + east)));
 }
 
+/** People call a pass by their own word for one: `Ordino pass`. */
+const PASS_WORDS = ['pass', 'col', 'passo', 'puerto', 'pas'];
+
 /** The words that someone may type after the name, separated by spaces. */
 export const whereaboutsOf = (place: PlaceRow): string =>
-  [...new Set(place.whereabouts.flatMap(spellingsOf).flat())].join(' ');
+  [...new Set([...place.whereabouts.flatMap(spellingsOf).flat(), ...(place.kind === 'pass' ? PASS_WORDS : [])])].join(
+    ' ',
+  );
 
 /** `words` go into the dictionary of the build; `terms` are those and the marks. */
 export function termsOf(place: PlaceRow, whereabouts: string, buildId: number): { words: string[]; terms: string[] } {
