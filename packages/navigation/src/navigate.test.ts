@@ -61,6 +61,11 @@ describe('starting away from the route', () => {
     expect([drive.state.offer, drive.state.deviation]).toEqual([null, null]);
   });
 
+  test('a single fix from afar is believed after a moment, unless the next ones contradict it', () => {
+    expect(new TestDrive(straight).fix([0, 9000]).wait(3).state.offer?.type).toBe('farFromRoute');
+    expect(new TestDrive(straight).fix([0, 5e6]).drive('0,0 200,0').all('offRoute')).toEqual([]);
+  });
+
   test('from nearby, the driver is simply led to the start', () => {
     const drive = new TestDrive(straight).drive('0,300 0,240');
     expect(drive.all('reroute').map(({ request }) => request.goal)).toEqual(['toStart']);
@@ -98,6 +103,16 @@ test('a gap in an imported track counts for no distance, and crossing it is not 
   drive.drive('1000,0 2000,0 2000,900 8000,900 8000,0 10000,0');
   expect([drive.all('offRoute').length, drive.all('arrived').length]).toEqual([0, 1]);
   expect(drive.texts).toContain('The track has a gap here. Head for its next part.');
+});
+
+test('a stray fix at the mouth of a tunnel does not lose the distance driven inside it', () => {
+  const drive = underWay().wait(90).fix([2820, 120]).drive('2820,0 2900,0');
+  expect([drive.all('offRoute'), drive.state.alongM]).toEqual([[], expect.closeTo(2900, 0)]);
+});
+
+test('one stray fix that lands on the end is no arrival', () => {
+  const drive = underWay(drawn(corners('0,0 1250,0 1250,100 1030,100'))).fix([1020, 100]);
+  expect(drive.all('arrived')).toEqual([]);
 });
 
 test('a route that ends in a tunnel still arrives', () => {

@@ -7,7 +7,7 @@ import { STALE_AFTER_MS } from './rules';
 import type { NavState } from './state';
 import { finishStop } from './stops';
 import { estimatePosition } from './track/estimate';
-import { followMove } from './track/follow';
+import { followMove, settleStart } from './track/follow';
 import { observe } from './track/motion';
 import { rejoinAt } from './track/rejoin';
 import { announce, repeat } from './voice/announce';
@@ -50,6 +50,7 @@ function handle(draft: Draft, event: NavEvent): void {
       return takeFixes(draft, event.fixes, event.nowMs);
     case 'tick':
       state.nowMs = Math.max(state.nowMs, event.nowMs);
+      settleStart(draft);
       estimatePosition(draft);
       rerouteIfLost(draft);
       if (state.estimatedM !== null || state.deviation) announce(draft);

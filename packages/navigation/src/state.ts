@@ -5,7 +5,7 @@ import type { RoutedWaypoint, Span } from '@scenic/core/routing/directions';
 import type { RerouteFailure } from './failure';
 import { type GuidedDirections, prepareRoute, type Route } from './route/route';
 import type { Guess } from './track/match';
-import { type Motion, STANDSTILL } from './track/motion';
+import { type Motion, type Move, STANDSTILL } from './track/motion';
 
 export interface NavSettings {
   readonly units: Units;
@@ -81,6 +81,8 @@ export interface Progress {
   /** Progress at the last fix that was close to the line. */
   readonly sureAtM: number;
   readonly strayFixes: number;
+  /** A silence that ended in stray fixes. The next fix may still be as far on as it allows. */
+  readonly silence: Move | null;
   readonly backwardM: number;
   /** Set while there are no fixes and the position is reckoned. */
   readonly estimatedM: number | null;
@@ -110,6 +112,7 @@ export const freshProgress = (route: Route, { refuel }: NavSettings): Progress =
   joinedAtM: 0,
   sureAtM: 0,
   strayFixes: 0,
+  silence: null,
   backwardM: 0,
   estimatedM: null,
   deviation: null,

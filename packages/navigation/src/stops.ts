@@ -2,7 +2,7 @@ import { pointAt } from '@scenic/core/geo/line';
 import { distanceM } from '@scenic/core/geo/measure';
 import type { RoutedWaypoint } from '@scenic/core/routing/directions';
 import type { Draft } from './draft';
-import { ARRIVAL_WITHIN_M, MOVING_MPS } from './rules';
+import { ARRIVAL_WITHIN_M, MOVING_MPS, OFF_ROUTE } from './rules';
 import type { NavState } from './state';
 import type { Move } from './track/motion';
 
@@ -11,6 +11,10 @@ const GROUNDS = { marginM: 100, widestM: 500, alongWithinM: 600, reachedWithinM:
 const MISSED = { afterM: 300, offeredForM: 2000 };
 /** Beyond this, "you have reached" would be old news. */
 const JUST_REACHED_M = 100;
+/** A line may curl round to its end, so that a car parked there seems to have some way to go. */
+const PARKED_SHORT_M = 100;
+
+const isStill = ({ travelM, seconds }: Move) => travelM < MOVING_MPS * seconds;
 
 export const stopsAhead = ({ route, doneStopsAtM }: NavState): RoutedWaypoint[] =>
   route.stops.filter(({ atM }) => !doneStopsAtM.includes(atM));
@@ -36,9 +40,14 @@ export function arrive(draft: Draft): void {
 }
 
 /** After a fix on the line. */
-export function passStops(draft: Draft): void {
+export function passStops(draft: Draft, move: Move): void {
   const { alongM, route } = draft.state;
-  if (alongM >= route.line.lengthM - ARRIVAL_WITHIN_M) return arrive(draft);
+  const leftM = route.line.lengthM - alongM;
+  const isParkedAtEnd =
+    leftM < PARKED_SHORT_M &&
+    isStill(move) &&
+    distanceM(move.fix, pointAt(route.line, route.line.lengthM)) < ARRIVAL_WITHIN_M;
+  if (leftM <= ARRIVAL_WITHIN_M || isParkedAtEnd) return arrive(draft);
   for (const { atM } of stopsAhead(draft.state)) {
     if (alongM < atM - ARRIVAL_WITHIN_M) break;
     finishStop(draft, atM);
@@ -57,8 +66,9 @@ export function passStopsOnRejoining(draft: Draft): void {
 }
 
 /** Whether a fix off the line is explained by a visit to a stop or to the end, which it then completes. */
-export function visitStopOffLine(draft: Draft, { fix, travelM, seconds }: Move): boolean {
-  const { route, alongM, doneStopsAtM } = draft.state;
+export function visitStopOffLine(draft: Draft, move: Move): boolean {
+  const { fix, travelM } = move;
+  const { route, alongM, doneStopsAtM, strayFixes } = draft.state;
   const visited = [...route.stops, route.end].find((stop) => {
     if (Math.abs(stop.atM - alongM) > GROUNDS.alongWithinM) return false;
     const radiusM = distanceM(stop, pointAt(route.line, stop.atM)) + GROUNDS.marginM;
@@ -67,7 +77,9 @@ export function visitStopOffLine(draft: Draft, { fix, travelM, seconds }: Move):
   if (!visited) return false;
 
   const hasRunPast = alongM + travelM >= visited.atM;
-  const isThere = hasRunPast || distanceM(fix, visited) < GROUNDS.reachedWithinM || travelM < MOVING_MPS * seconds;
+  // One stray fix may land on the spot while the driver is still far up the road.
+  if (!hasRunPast && strayFixes + 1 < OFF_ROUTE.fixesInARow) return false;
+  const isThere = hasRunPast || isStill(move) || distanceM(fix, visited) < GROUNDS.reachedWithinM;
   if (!isThere || doneStopsAtM.includes(visited.atM)) return true;
   if (visited === route.end) {
     arrive(draft);

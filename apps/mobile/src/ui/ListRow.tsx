@@ -87,7 +87,7 @@ export function SwitchRow({
   value,
   onChange,
   ...text
-}: RowText & { value: boolean; onChange: (value: boolean) => void }): ReactNode {
+}: RowText & { large?: boolean; value: boolean; onChange: (value: boolean) => void }): ReactNode {
   const { colors } = useTheme();
   // react-native-web colours the thumb of a switch that is on by a prop of its own.
   const thumb = { thumbColor: colors.sheet, activeThumbColor: colors.sheet };

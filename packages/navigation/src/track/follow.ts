@@ -1,20 +1,24 @@
+import type { LatLng } from '@scenic/core/geo/latLng';
 import { distanceM } from '@scenic/core/geo/measure';
 import type { Draft } from '../draft';
 import { spanAt } from '../route/search';
 import { ARRIVAL_WITHIN_M, OFF_ROUTE } from '../rules';
+import { NOTHING_SAID } from '../state';
 import { passStops, passStopsOnRejoining, visitStopOffLine } from '../stops';
-import { certainlyAt, firstGuesses, matchMove } from './match';
+import { certainlyAt, firstGuesses, matchMove, SILENCE_S } from './match';
 import type { Move } from './motion';
 import { deviate, endDeviation, lookForLine } from './rejoin';
 
 /** From closer than this, the driver is simply led to the start. */
 const NEAR_START_M = 500;
+const JUST_JOINED_M = 30;
+const UNCONTRADICTED_MS = 2500;
 /** More than noise or a three-point turn, and the same forward again to be forgiven. */
-const WRONG_WAY = { afterM: 80, forgivenAfterM: 30 };
+const WRONG_WAY = { afterM: 80, forgivenAfterM: 30, rivalCost: 6 };
 
 function approachLine(draft: Draft, { fix }: Move): void {
   const { state } = draft;
-  const start = state.route.line.points[0];
+
   const guesses = firstGuesses(state.route, fix);
   if (guesses.length > 0) {
     const { alongM } = guesses[0];
@@ -22,16 +26,24 @@ function approachLine(draft: Draft, { fix }: Move): void {
     endDeviation(draft);
     Object.assign(state, { guesses, alongM, sureAtM: alongM, joinedAtM: alongM, strayFixes: 0 });
     state.doneStopsAtM = state.route.stops.map(({ atM }) => atM).filter((atM) => atM < alongM);
-    if (alongM > NEAR_START_M && !wasOnTheWay) state.offer = { type: 'joinedPartway', untilM: alongM + NEAR_START_M };
+    const isPartway = alongM > NEAR_START_M && !wasOnTheWay;
+    state.offer = isPartway ? { type: 'joinedPartway', untilM: alongM + NEAR_START_M } : null;
     return;
   }
-  if (state.deviation) return;
-  const isFar = distanceM(fix, start) > NEAR_START_M;
-  // There is no need to wait for more fixes when no GPS error could explain the distance.
-  const isPlain = isFar && state.route.index.near(fix, NEAR_START_M).length === 0;
-  if (++state.strayFixes < OFF_ROUTE.fixesInARow && !isPlain) return;
+  if (!state.deviation && ++state.strayFixes >= OFF_ROUTE.fixesInARow) startAway(draft, fix);
+}
+
+function startAway(draft: Draft, position: LatLng): void {
+  const isFar = distanceM(position, draft.state.route.line.points[0]) > NEAR_START_M;
   deviate(draft, isFar ? 'far' : 'nearStart');
-  if (isFar) state.offer = { type: 'farFromRoute' };
+  if (isFar) draft.state.offer = { type: 'farFromRoute' };
+}
+
+/** A browser that stands still sends one fix and no more, so silence confirms it as well as further fixes would. */
+export function settleStart(draft: Draft): void {
+  const { guesses, deviation, motion, nowMs } = draft.state;
+  if (guesses.length > 0 || deviation || !motion.fix || motion.doubted.length > 0) return;
+  if (nowMs - motion.fix.atMs >= UNCONTRADICTED_MS) startAway(draft, motion.fix);
 }
 
 function watchDirection(draft: Draft, advanceM: number, move: Move): void {
@@ -44,7 +56,9 @@ function watchDirection(draft: Draft, advanceM: number, move: Move): void {
     return;
   }
   state.backwardM = backwardM;
-  if (backwardM < WRONG_WAY.afterM) return;
+  // Just past a hairpin, drift can look like driving back down the leg before.
+  const isInDoubt = state.guesses.some(({ isBackward, cost }) => !isBackward && cost < WRONG_WAY.rivalCost);
+  if (backwardM < WRONG_WAY.afterM || isInDoubt) return;
   deviate(draft, 'wrongWay');
   const turnedAtM = state.alongM + backwardM;
   // A driver who set off the wrong way has met no barrier, and only needs turning round.
@@ -55,21 +69,40 @@ function watchDirection(draft: Draft, advanceM: number, move: Move): void {
 
 function leaveLine(draft: Draft, move: Move): void {
   const { state } = draft;
+  // The very first fix may have been the stray one.
+  if (state.drivenM < JUST_JOINED_M && firstGuesses(state.route, move.fix).length > 0) {
+    state.voice = NOTHING_SAID;
+    return approachLine(draft, move);
+  }
   const drivenM = Math.abs(state.alongM - state.sureAtM) + (move.isLeap ? Infinity : move.straightM);
   state.guesses = certainlyAt(state.sureAtM);
   state.alongM = state.sureAtM;
   state.offer = null;
   const deviation = deviate(draft, 'offRoute');
-  const hasLeftLine = move.isLeap;
+  const hasLeftLine = move.isLeap || state.silence !== null;
+  state.silence = null;
   lookForLine(draft, { ...deviation, hasLeftLine, drivenM: Math.min(drivenM, state.route.line.lengthM) }, move);
 }
 
-function stayOnLine(draft: Draft, move: Move): void {
+function afterSilence(silence: Move | null, move: Move): Move {
+  if (!silence) return move;
+  const { seconds, straightM, travelM } = silence;
+  return {
+    ...move,
+    seconds: seconds + move.seconds,
+    straightM: straightM + move.straightM,
+    travelM: travelM + move.travelM,
+  };
+}
+
+function stayOnLine(draft: Draft, lastMove: Move): void {
   const { state } = draft;
+  const move = afterSilence(state.silence, lastMove);
   const { guesses, offM } = matchMove(state.route, state.guesses, move);
   const isStray = offM > OFF_ROUTE.beyondM;
-  if (isStray && (state.hasArrived || visitStopOffLine(draft, move))) {
-    state.strayFixes = 0;
+  state.silence = isStray && move.seconds > SILENCE_S ? move : null;
+  if (isStray && (state.hasArrived || visitStopOffLine(draft, lastMove))) {
+    state.strayFixes = Math.min(state.strayFixes + 1, OFF_ROUTE.fixesInARow - 1);
     return;
   }
   const advanceM = guesses[0].alongM - state.alongM;
@@ -86,7 +119,7 @@ function stayOnLine(draft: Draft, move: Move): void {
   if (offM <= OFF_ROUTE.backWithinM) state.sureAtM = state.alongM;
   watchDirection(draft, advanceM, move);
   if (isChangeOfGuess) passStopsOnRejoining(draft);
-  passStops(draft);
+  passStops(draft, move);
   if (state.wayBack && state.alongM > state.wayBack.endsAtM) state.wayBack = null;
   if (state.offer && 'untilM' in state.offer && state.alongM > state.offer.untilM) state.offer = null;
 

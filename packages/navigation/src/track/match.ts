@@ -18,19 +18,29 @@ export interface Guess {
   readonly cost: number;
   /** How many fixes in a row it has written off as outliers. */
   readonly ignoredFixes: number;
+  readonly isBackward: boolean;
 }
 
 const BEAM = { guesses: 4, worstCost: 12 };
-const COST = { outlier: 7, outrunSpeed: 7.5, backward: 1.5, afterSilence: 2, lateOnLine: 1, againstHeading: 1.2 };
+const COST = {
+  outlier: 7,
+  outrunSpeed: 7.5,
+  backward: 1.5,
+  turningRound: 4,
+  afterSilence: 2,
+  lateOnLine: 1,
+  againstHeading: 1.2,
+};
 const WINDOW = { behindM: 100, aheadM: 200, topMps: 60, unseenDetourM: 3000 };
 /** After this long without a fix, speed says little about the distance driven. */
-const SILENCE_S = 15;
+export const SILENCE_S = 15;
 const LEAST_NOISE_M = 10;
+const DIRECTION_FROM_M = 2;
 /** GPS error drifts, so fixes closer in time than this repeat each other's evidence. */
 const DRIFT_S = 3;
-const START = { nearM: 60, withinM: 300, loopEndsApartM: 500, loopTailM: 1000, tailM: 100 };
+const START = { nearM: 60, withinM: 300, perCostM: 15, loopEndsApartM: 500, loopTailM: 1000, tailM: 100 };
 
-export const certainlyAt = (alongM: number): Guess[] => [{ alongM, cost: 0, ignoredFixes: 0 }];
+export const certainlyAt = (alongM: number): Guess[] => [{ alongM, cost: 0, ignoredFixes: 0, isBackward: false }];
 
 /** Gaussian close in, and flat further out, since a road can be mapped well to the side of where it runs. */
 function offsetCost({ offM }: LineProjection, { accuracyM }: Fix): number {
@@ -50,6 +60,19 @@ function advanceCost(advanceM: number, { seconds, straightM, travelM, trustsSpee
     Math.abs(advanceM + travelM) / toleranceM + COST.backward * Math.min(1, travelM / 8),
     Math.abs(advanceM - straightM) / toleranceM + (trustsSpeed ? COST.outrunSpeed : 0),
   );
+}
+
+/** The likeliest way to have come to a place from any of the guesses. */
+function bestWayTo(alongM: number, before: readonly Guess[], move: Move): Guess {
+  return before
+    .map((from) => {
+      const advanceM = alongM - from.alongM;
+      const hasDirection = Math.abs(advanceM) > DIRECTION_FROM_M && move.travelM > DIRECTION_FROM_M;
+      const isBackward = hasDirection ? advanceM < 0 : from.isBackward;
+      const turnCost = isBackward && !from.isBackward ? COST.turningRound : 0;
+      return { alongM, isBackward, ignoredFixes: 0, cost: from.cost + advanceCost(advanceM, move) + turnCost };
+    })
+    .reduce((best, way) => (way.cost < best.cost ? way : best));
 }
 
 /** The stretches that the driver can have reached from any of the guesses. */
@@ -83,22 +106,20 @@ export const isOnRoad = (route: Route, { alongM }: LineProjection): boolean => {
 /** `offM` is the distance to the stretch around the driver's progress, and never to the line as a whole. */
 export function matchMove(route: Route, before: readonly Guess[], move: Move): { guesses: Guess[]; offM: number } {
   const approaches = stretchesAround(before, move).flatMap((span) => approachesWithin(route.line, move.fix, span));
+  const weight = Math.min(1, Math.max(1, move.seconds) / DRIFT_S);
   const guesses = approaches
     .filter(({ offM }) => offM <= OFF_ROUTE.beyondM)
-    .map((approach) => ({
-      alongM: approach.alongM,
-      ignoredFixes: 0,
-      cost:
-        offsetCost(approach, move.fix) * Math.min(1, Math.max(1, move.seconds) / DRIFT_S) +
-        Math.min(...before.map(({ alongM, cost }) => cost + advanceCost(approach.alongM - alongM, move))),
-    }));
+    .map((approach): Guess => {
+      const way = bestWayTo(approach.alongM, before, move);
+      return { ...way, cost: way.cost + weight * offsetCost(approach, move.fix) };
+    });
 
   const isSilence = move.seconds > SILENCE_S;
   if (!isSilence || guesses.length === 0) {
     const ignoredFixes = before[0].ignoredFixes + 1;
     const coastedM = isSilence ? 0 : Math.min(move.travelM, move.straightM);
     const alongM = Math.min(route.line.lengthM, before[0].alongM + coastedM);
-    guesses.push({ alongM, ignoredFixes, cost: COST.outlier * ignoredFixes });
+    guesses.push({ ...before[0], alongM, ignoredFixes, cost: COST.outlier * ignoredFixes });
   }
   return { guesses: likeliest(guesses), offM: Math.min(...approaches.map(({ offM }) => offM)) };
 }
@@ -108,7 +129,8 @@ export function firstGuesses(route: Route, fix: Fix): Guess[] {
   const { points, lengthM } = route.line;
   const isLoop = distanceM(points[0], points[points.length - 1]) < START.loopEndsApartM;
   const tailM = Math.min(isLoop ? START.loopTailM : START.tailM, lengthM / 4);
-  const latestM = Math.min(distanceM(fix, points[0]) < START.nearM ? START.withinM : Infinity, lengthM - tailM);
+  const isAtStart = distanceM(fix, points[0]) < START.nearM;
+  const latestM = Math.min(isAtStart ? START.withinM : Infinity, lengthM - tailM);
   const headingDeg = (fix.speedMps ?? 0) > MOVING_MPS ? fix.headingDeg : null;
   const isAgainstHeading = (atM: number) =>
     headingDeg != null && Math.abs(turnDeg(headingDeg, bearingAt(route.line, atM))) > 120;
@@ -120,9 +142,10 @@ export function firstGuesses(route: Route, fix: Fix): Guess[] {
       .map((approach) => ({
         alongM: approach.alongM,
         ignoredFixes: 0,
+        isBackward: false,
         cost:
           offsetCost(approach, fix) +
-          (COST.lateOnLine * approach.alongM) / (lengthM || 1) +
+          (COST.lateOnLine * approach.alongM) / (isAtStart ? START.perCostM : lengthM) +
           (isAgainstHeading(approach.alongM) ? COST.againstHeading : 0),
       })),
   );

@@ -18,6 +18,7 @@ const SPEAKING_S = 1.5;
 /** A prompt needs this long before the next one, or before the turn itself. */
 const ROOM_S = { betweenPrompts: 4, beforeTurn: 2.5 };
 const TOO_LATE_M = 5;
+const OPENING_M = 50;
 /** A third manoeuvre is named too if it comes this soon after the second. */
 const THIRD_WITHIN_M = 60;
 /** A few stray fixes must pass unheard, and a car park beside the road is no news. */
@@ -50,13 +51,14 @@ function timingOf({ motion, settings }: NavState) {
 /** The stage whose moment has come for the next manoeuvre, given what was said already. */
 function dueStage(state: NavState, index: number, said: Voice['stage']): Voice['stage'] {
   const { manoeuvres } = state.route;
-  const { type, modifier, atM } = manoeuvres[index];
+  const { type, atM } = manoeuvres[index];
   const toGoM = atM - shownAlongM(state);
   const { mps, nowM, nearM, farM } = timingOf(state);
   const isOpening = state.voice.manoeuvre < 0;
   const isMentioned = state.voice.mentioned >= index;
 
-  if (toGoM < TOO_LATE_M) return modifier === 'uturn' && type === 'continue' && !isMentioned ? Stage.now : Stage.none;
+  // A route may begin on its first turn, or by turning round.
+  if (toGoM < TOO_LATE_M) return isOpening && atM < OPENING_M && type !== 'arrive' ? Stage.now : Stage.none;
   if (type === 'exit roundabout')
     return toGoM <= Math.max(EXIT_NOW.leastM, mps * EXIT_NOW.seconds) ? Stage.now : Stage.none;
   if (toGoM <= nowM + mps * ROOM_S.betweenPrompts) {

@@ -1,0 +1,89 @@
+import { sliceLine } from '@scenic/core/geo/line';
+import {
+  hasSignal,
+  type NavState,
+  nextManoeuvre,
+  placeOf,
+  remainingM,
+  shownAlongM,
+  stopsAhead,
+} from '@scenic/navigation';
+import Flag from 'lucide-react-native/icons/flag';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { boundsAround } from '../../map/geometry';
+import type { MapMarker } from '../../map/mapProps';
+import { MapView } from '../../map/MapView';
+import { useNav, useSession } from '../session/context';
+
+export type CameraMode = 'follow' | 'overview' | 'free';
+
+/** Close in at walking pace, and far enough out at speed to show the next half minute. */
+const ZOOM = { still: 16.6, perMps: 0.065, least: 14.2, nearTurn: 16, turnWithinM: 250 };
+const PITCH_DEG = 48;
+const FIX_INTERVAL_MS = 1000;
+const OVERVIEW_STEP_M = 2000;
+
+function zoomFor(nav: NavState): number {
+  const speeds = nav.motion.speedsMps;
+  const zoom = Math.max(ZOOM.least, ZOOM.still - ZOOM.perMps * Math.max(0, ...speeds));
+  const isNearTurn = remainingM(nav, nextManoeuvre(nav).atM) < ZOOM.turnWithinM;
+  return isNearTurn ? Math.max(zoom, (zoom + ZOOM.nearTurn) / 2) : zoom;
+}
+
+interface DriveMapProps {
+  camera: CameraMode;
+  insets: EdgeInsets;
+  onPan: () => void;
+}
+
+export const DriveMap = memo(function DriveMap({ camera, insets, onPan }: DriveMapProps) {
+  const { t } = useTranslation();
+  const { preview, store } = useSession();
+  const stops = useNav(stopsAhead);
+  const { route, atM, isLocated, isFar, isEstimated, zoom, lat, lng, headingDeg } = useNav((nav) => ({
+    ...placeOf(nav),
+    route: nav.route,
+    atM: shownAlongM(nav),
+    zoom: zoomFor(nav),
+    isLocated: nav.motion.fix !== null,
+    isFar: nav.deviation?.kind === 'far',
+    isEstimated: !hasSignal(nav) && nav.estimatedM !== null,
+  }));
+
+  // Until there is a way to follow, the driver is best served by seeing themselves and the route together.
+  const showsAll = camera === 'overview' || (camera === 'follow' && (isFar || !isLocated));
+  const fromM = Math.floor(atM / OVERVIEW_STEP_M) * OVERVIEW_STEP_M;
+  const fit = useMemo(() => {
+    if (!showsAll) return undefined;
+    const { fix } = store.getState().nav.motion;
+    return boundsAround([...sliceLine(route.line, fromM, route.line.lengthM), ...(fix && isLocated ? [fix] : [])]);
+  }, [showsAll, route, fromM, store, isLocated]);
+
+  const markers = useMemo(
+    (): MapMarker[] => [
+      ...stops.map((stop, i): MapMarker => {
+        const label = stop.name ?? t('drive.stops.unnamed');
+        return { id: `stop ${i}`, at: stop, kind: 'stop', text: String(i + 1), label };
+      }),
+      { id: 'end', at: route.end, kind: 'end', icon: Flag, label: route.end.name ?? t('drive.stops.end') },
+    ],
+    [stops, route, t],
+  );
+
+  const durationMs = preview?.stepMs ?? FIX_INTERVAL_MS;
+  return (
+    <MapView
+      insets={insets}
+      fit={fit}
+      follow={
+        camera === 'follow' && !showsAll ? { lat, lng, headingDeg, zoom, pitch: PITCH_DEG, durationMs } : undefined
+      }
+      driver={isLocated ? { lat, lng, headingDeg, isEstimated } : undefined}
+      progress={{ line: route.line, atM }}
+      markers={markers}
+      onUserPan={onPan}
+    />
+  );
+});
