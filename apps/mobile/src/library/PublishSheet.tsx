@@ -16,6 +16,7 @@ import { Text } from '../ui/Text';
 import { toast } from '../ui/toast';
 import { NameSheet } from './NameSheet';
 import { shareRoute } from './shareRoute';
+import { TrimPreview } from './TrimPreview';
 import { LIBRARY } from './useTies';
 
 /** Shows the trimmed copy that others would get, and publishes it. */
@@ -56,6 +57,7 @@ export function PublishSheet({ route, onClose }: { route: RouteDetail; onClose: 
         change={publish}
         onClose={onClose}
       >
+        {route.directions && <TrimPreview whole={route.directions} shared={preview.directions} />}
         <Text variant="small" color="inkSoft">
           {t('library.publish.text')}
         </Text>

@@ -32,7 +32,9 @@ export function RouteMarks({ route }: { route: RouteSummary }): ReactNode {
   return (
     <View style={styles.marks}>
       <DifficultyMark difficulty={route.difficulty} />
-      <RatingMark ratingAvg={route.ratingAvg} ratingCount={route.ratingCount} />
+      {(route.source !== 'user' || route.ratingCount > 0) && (
+        <RatingMark ratingAvg={route.ratingAvg} ratingCount={route.ratingCount} />
+      )}
     </View>
   );
 }

@@ -16,9 +16,8 @@ function sameness(a: Candidate, b: Candidate): number {
 function bestReason(merits: Merit[], given: Set<Reason['type']>): Reason {
   const reasons = merits.toSorted((a, b) => b.points - a.points).flatMap(({ reason }) => reason ?? []);
   const isPersonal = ({ type }: Reason) => type !== 'curated' && type !== 'found';
-  return (
-    reasons.find((reason) => isPersonal(reason) && !given.has(reason.type)) ?? reasons.find(isPersonal) ?? reasons[0]
-  );
+  const fresh = reasons.filter(({ type }) => !given.has(type));
+  return fresh.find(isPersonal) ?? fresh[0] ?? reasons.find(isPersonal) ?? reasons[0];
 }
 
 export const localSuggester: RouteSuggester = {

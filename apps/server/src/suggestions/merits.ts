@@ -88,6 +88,10 @@ const byStanding: Judge = ({ ratingAvg, ratingCount, source, navigable }) => [
   { points: navigable ? 0 : -20 },
 ];
 
-const JUDGES = [byRoadTypes, byStyle, byHome, byDistance, bySeason, byTaste, byStanding];
+/** Worth no points, but worth saying. */
+const byClimb: Judge = ({ ascentM }) =>
+  ascentM && ascentM >= 400 ? [{ points: 0, reason: { type: 'climb', ascentM } }] : [];
+
+const JUDGES = [byClimb, byRoadTypes, byStyle, byHome, byDistance, bySeason, byTaste, byStanding];
 
 export const meritsOf: Judge = (route, request) => JUDGES.flatMap((judge) => judge(route, request));

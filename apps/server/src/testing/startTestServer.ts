@@ -1,10 +1,4 @@
 import { rm } from 'node:fs/promises';
-import { createORPCClient } from '@orpc/client';
-import type { ContractRouterClient } from '@orpc/contract';
-import { ResponseValidationPlugin } from '@orpc/contract/plugins';
-import { OpenAPILink } from '@orpc/openapi-client/fetch';
-import { type Contract, contract } from '@scenic/core/api/contract';
-import { Refusal } from '@scenic/core/api/errors';
 import { afterAll, beforeAll } from 'vitest';
 import type { Db } from '../db/schema';
 import { type Installation, openInstallation } from '../installation';
@@ -12,9 +6,8 @@ import { addMaps } from '../maps/maps';
 import { startServer } from '../server';
 import type { Services } from '../services';
 import { readSettings } from '../settings';
+import { createTestClient, type TestClient } from './client';
 import { givenStoredData } from './templates';
-
-export type TestClient = ContractRouterClient<Contract>;
 
 export interface TestServerOptions {
   /** Paths as `maps import` takes them. Each set is imported once for the whole run. */
@@ -32,21 +25,6 @@ export interface TestServer {
   services: Services;
   installation: Installation;
   close(): Promise<void>;
-}
-
-export function createTestClient(url: string, token?: string): TestClient {
-  const link = new OpenAPILink(contract, {
-    url,
-    headers: token ? { authorization: `Bearer ${token}` } : {},
-    plugins: [new ResponseValidationPlugin(contract)],
-    async fetch(request) {
-      const response = await fetch(request);
-      if (response.ok) return response;
-      const { code, message, data } = (await response.json()) as Refusal;
-      throw new Refusal(code, message, data);
-    },
-  });
-  return createORPCClient(link);
 }
 
 /** The real server on a free port, with a database of its own. It takes seconds: start one for a file, not a test. */

@@ -32,8 +32,8 @@ export async function startDrawer({ key, folder, bounds }: MapBuild): Promise<Dr
   const pool = new Piscina<Drawing, Uint8Array>({
     ...workerEntry('tiles/tiles'),
     workerData: files,
-    // Each thread loads the world's outlines, so none starts before it is needed, and none is let go.
-    minThreads: 0,
+    // Each thread takes a second to load the world's outlines, so one is kept ready and none is let go.
+    minThreads: 1,
     maxThreads: Math.min(4, Math.ceil(availableParallelism() / 2)),
     idleTimeout: Infinity,
     concurrentTasksPerWorker: 2,

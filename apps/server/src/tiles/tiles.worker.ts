@@ -2,13 +2,12 @@ import { workerData } from 'node:worker_threads';
 import { gzipSync } from 'node:zlib';
 import { type Basemap, type BasemapFiles, type FontName, glyphRange, openBasemap, type TileId } from '@scenic/basemap';
 
-let opened: Basemap | undefined;
-const basemap = (): Basemap => (opened ??= openBasemap(workerData as BasemapFiles));
+const basemap = openBasemap(workerData as BasemapFiles);
 
 const drawings = {
-  vectorTile: (tile: TileId): Uint8Array => gzipSync(basemap().vectorTile(tile), { level: 4 }),
-  terrainTile: (...args: Parameters<Basemap['terrainTile']>) => basemap().terrainTile(...args),
-  picture: (...args: Parameters<Basemap['picture']>) => basemap().picture(...args),
+  vectorTile: (tile: TileId): Uint8Array => gzipSync(basemap.vectorTile(tile), { level: 4 }),
+  terrainTile: (...args: Parameters<Basemap['terrainTile']>) => basemap.terrainTile(...args),
+  picture: (...args: Parameters<Basemap['picture']>) => basemap.picture(...args),
   glyphs: (font: FontName, first: number): Uint8Array => gzipSync(glyphRange(font, first)),
 };
 

@@ -1,11 +1,12 @@
 import type { Language, Settings } from '../profile/settings';
 import type { RoadType } from '../routing/options';
-import { KM_PER_MILE } from '../units';
+import { KM_PER_MILE, M_PER_FOOT } from '../units';
 
 export type Reason =
   | { type: RoadType | 'easy' | 'homeRegion' | 'inSeason' | 'curated' | 'found' }
   | { type: 'near'; distanceKm: number }
   | { type: 'bends'; count: number }
+  | { type: 'climb'; ascentM: number }
   | { type: 'rated'; stars: number }
   | { type: 'likeSaved' | 'likeRated'; name: string };
 
@@ -24,6 +25,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     found: 'Among the best roads on this map',
     near: 'Within % of you',
     bends: '% bends for a spirited drive',
+    climb: '% of climbing',
     rated: 'Rated % out of 5',
     likeSaved: 'Like %, which you saved',
     likeRated: 'Like %, which you rated highly',
@@ -41,6 +43,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     found: 'Parmi les plus belles routes de cette carte',
     near: 'À moins de % de vous',
     bends: '% virages pour une conduite dynamique',
+    climb: '% de dénivelé',
     rated: 'Notée % sur 5',
     likeSaved: 'Comme %, que vous avez enregistré',
     likeRated: 'Comme %, que vous avez bien noté',
@@ -58,6 +61,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     found: 'Eine der besten Straßen dieser Karte',
     near: 'Höchstens % von dir entfernt',
     bends: '% Kurven für eine sportliche Fahrt',
+    climb: '% bergauf',
     rated: 'Mit % von 5 bewertet',
     likeSaved: 'Ähnlich wie deine gespeicherte Route %',
     likeRated: 'Ähnlich wie %, von dir gut bewertet',
@@ -75,6 +79,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     found: 'Entre las mejores carreteras de este mapa',
     near: 'A menos de % de ti',
     bends: '% curvas para una conducción dinámica',
+    climb: '% de subida',
     rated: 'Valorada con % sobre 5',
     likeSaved: 'Como %, que has guardado',
     likeRated: 'Como %, que has valorado bien',
@@ -92,6 +97,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     found: 'Tra le strade migliori di questa mappa',
     near: 'A meno di % da te',
     bends: '% curve per una guida sportiva',
+    climb: '% di salita',
     rated: 'Valutata % su 5',
     likeSaved: 'Come %, che hai salvato',
     likeRated: 'Come %, che hai valutato bene',
@@ -109,6 +115,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     found: 'Een van de mooiste wegen op deze kaart',
     near: 'Binnen % van jou',
     bends: '% bochten voor een sportieve rit',
+    climb: '% klimmen',
     rated: 'Beoordeeld met % van de 5',
     likeSaved: 'Lijkt op %, die je hebt bewaard',
     likeRated: 'Lijkt op %, die je hoog hebt beoordeeld',
@@ -126,6 +133,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     found: 'Entre as melhores estradas deste mapa',
     near: 'A menos de % de ti',
     bends: '% curvas para uma condução desportiva',
+    climb: '% de subida',
     rated: 'Avaliada com % em 5',
     likeSaved: 'Como %, que guardaste',
     likeRated: 'Como %, que avaliaste bem',
@@ -139,6 +147,10 @@ function valueOf(reason: Reason, { language, units }: Reader): string {
   if ('name' in reason) return reason.name;
   if ('count' in reason) return number(reason.count);
   if ('stars' in reason) return number(reason.stars);
+  if ('ascentM' in reason) {
+    const [height, unit] = units === 'mi' ? [reason.ascentM / M_PER_FOOT, 'ft'] : [reason.ascentM, 'm'];
+    return `${number(Math.round(height))}\u00a0${unit}`;
+  }
   if (!('distanceKm' in reason)) return '';
   return `${number(Math.floor(reason.distanceKm / (units === 'mi' ? KM_PER_MILE : 1)) + 1)}\u00a0${units}`;
 }
