@@ -10,6 +10,7 @@ import { MapSheetLayout } from '../ui/MapSheetLayout';
 import { SearchField } from '../ui/SearchField';
 import type { SheetStop } from '../ui/sheetStops';
 import { Text } from '../ui/Text';
+import { Cartouche } from './Cartouche';
 import { DiscoverMap } from './DiscoverMap';
 import { DiscoverResults } from './DiscoverResults';
 import { FilterChips } from './FilterChips';
@@ -44,7 +45,7 @@ export function DiscoverScreen(): ReactNode {
         />
       )}
       controls={
-        pannedTo && (
+        pannedTo ? (
           <Button
             kind="floating"
             icon={ScanSearch}
@@ -52,6 +53,8 @@ export function DiscoverScreen(): ReactNode {
             onPress={() => changeFilters({ area: pannedTo })}
             style={styles.searchArea}
           />
+        ) : (
+          !isWide && <Cartouche />
         )
       }
       header={
@@ -59,7 +62,7 @@ export function DiscoverScreen(): ReactNode {
           <View style={styles.search}>
             {isWide && (
               <Text role="heading" variant="display">
-                {t('common.tabs.discover')}
+                {t('discover.title')}
               </Text>
             )}
             <SearchField

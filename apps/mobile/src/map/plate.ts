@@ -1,13 +1,10 @@
 import { type Bounds, boundsOf, type LatLng } from '@scenic/core/geo/latLng';
-import { RAD_PER_DEG } from '@scenic/core/geo/measure';
+import { fromMercator, toMercator } from '@scenic/core/geo/mercator';
 
 /** The route fills this share of the plate. */
 const FILL = 0.78;
-const MIN_SIDE_DEG = 0.01;
-
-/** Web Mercator's north axis, in the same measure as degrees of longitude. */
-const northOf = (lat: number) => Math.asinh(Math.tan(lat * RAD_PER_DEG)) / RAD_PER_DEG;
-const latOf = (north: number) => Math.atan(Math.sinh(north * RAD_PER_DEG)) / RAD_PER_DEG;
+/** About a kilometre, as a share of the world. */
+const MIN_SIDE = 1 / 36_000;
 
 export interface Plate {
   bounds: Bounds;
@@ -18,11 +15,15 @@ export interface Plate {
 /** A square piece of the map around the points, `size` across. */
 export function plateAround(points: readonly LatLng[], size: number): Plate {
   const [west, south, east, north] = boundsOf(points);
-  const side = Math.max(MIN_SIDE_DEG, east - west, northOf(north) - northOf(south)) / FILL;
-  const left = (west + east - side) / 2;
-  const top = (northOf(south) + northOf(north) + side) / 2;
+  const [minX, minY] = toMercator({ lat: north, lng: west });
+  const [maxX, maxY] = toMercator({ lat: south, lng: east });
+  const side = Math.max(MIN_SIDE, maxX - minX, maxY - minY) / FILL;
+  const [left, top] = [(minX + maxX - side) / 2, (minY + maxY - side) / 2];
   return {
-    bounds: [left, latOf(top - side), left + side, latOf(top)],
-    place: ({ lat, lng }) => ({ x: ((lng - left) / side) * size, y: ((top - northOf(lat)) / side) * size }),
+    bounds: boundsOf([fromMercator(left, top), fromMercator(left + side, top + side)]),
+    place(point) {
+      const [x, y] = toMercator(point);
+      return { x: ((x - left) / side) * size, y: ((y - top) / side) * size };
+    },
   };
 }

@@ -9,6 +9,7 @@ import { useFormat } from '../i18n/i18n';
 import { useSettings } from '../settings/settingsStore';
 import { space } from '../theme/tokens';
 import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
 import { ChoiceSheet } from '../ui/Select';
 import { Slider } from '../ui/Slider';
 import type { Plan } from './plan';
@@ -75,9 +76,9 @@ export function LoopChips(): ReactNode {
         onPress={() => setOpen('heading')}
       />
       {start && (
-        <Chip
-          acts
+        <IconButton
           icon={Shuffle}
+          style={styles.others}
           label={t('planner.loop.others')}
           onPress={() => changeLoop({ loopSeed: loopSeed + 1 })}
         />
@@ -106,4 +107,7 @@ export function LoopChips(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  others: { marginLeft: 'auto' },
+});

@@ -15,7 +15,13 @@ import { editPlan } from './planStore';
 import { usePointName } from './pointName';
 
 const BADGE = 24;
-const ARROW_STEPS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1, increment: 1, decrement: -1 };
+const STEPS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1, increment: 1, decrement: -1 };
+
+/** By place, so that the keyboard's focus moves with a row. A trip may pass one place twice. */
+function keyOf(rows: ListedPoint[], row: number): string {
+  const places = rows.map(({ point }) => `${point?.lat} ${point?.lng}`);
+  return `${places[row]} ${places.slice(0, row).filter((place) => place === places[row]).length}`;
+}
 
 interface PointListProps {
   rows: ListedPoint[];
@@ -45,7 +51,7 @@ export function PointList({ rows, onPick, onDragging }: PointListProps): ReactNo
     <View role="list">
       {rows.map((listed, row) => (
         <PointRow
-          key={row}
+          key={keyOf(rows, row)}
           {...listed}
           isLifted={drag?.row === row}
           style={{ height: rowHeight, transform: [{ translateY: shiftOf(row) }] }}
@@ -134,17 +140,24 @@ function Grip({ mark, onHold, onMove, onEnd, onStep }: GripProps) {
       onEnd(dy);
     },
   });
-  const step = (name: string) => name in ARROW_STEPS && onStep(ARROW_STEPS[name]);
-  const keyboard = { tabIndex: 0, onKeyDown: ({ key }: { key: string }) => step(key) } as object;
+
+  const keyboard = {
+    onKeyDown(event: KeyboardEvent) {
+      if (!(event.key in STEPS)) return;
+      event.preventDefault();
+      onStep(STEPS[event.key]);
+    },
+  };
   return (
     <View
       {...drag}
       {...keyboard}
       accessible
+      tabIndex={0}
       role="slider"
       aria-label={t('planner.point.reorder', { mark })}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+      onAccessibilityAction={({ nativeEvent }) => onStep(STEPS[nativeEvent.actionName])}
       style={[drag.style, styles.grip]}
     >
       <Icon icon={GripHorizontal} color="inkSoft" />

@@ -13,6 +13,7 @@ import { FuelBasis } from './FuelBasis';
 import { RouteFigures } from './RouteFigures';
 import { RouteMerits } from './RouteMerits';
 import { RouteNotices } from './RouteNotices';
+import { StepsRow } from './StepsRow';
 
 interface RouteBodyProps {
   name: string;
@@ -43,6 +44,7 @@ export function RouteBody({ name, directions, cursor, about, actions, onAddStop 
       />
       <Section title={t('route.more')}>
         {actions}
+        <StepsRow steps={directions.steps} />
         <ExportRow name={name} directions={directions} />
         <FuelBasis />
       </Section>
