@@ -272,6 +272,24 @@ describe('reversing', () => {
     expect(stopsOf(back)).toEqual(['2', '3', '1']);
   });
 
+  test('it takes the other carriageway, not a short cut', () => {
+    const oneWay = { ...road, oneway: 'yes' };
+    const map = importDrawing(
+      `
+          E-------F
+           H-----G
+          ||     ||
+          ||     ||
+          ||     ||
+          ||     ||
+          ||     ||
+          ||     ||
+      A-1-B-------C-2-D`,
+      { cellM: 100, ways: { ...all('AB', 'BC', 'CD'), BEFC: oneWay, CGHB: oneWay } },
+    );
+    expect(map.waysOf(map.router.reverse(plan(map, '1EF2')))).toEqual(['CD', 'CGHB', 'AB']);
+  });
+
   test('it makes no banned turn', () => {
     const relations = [restriction('no_straight_on', 'JD', 'J', 'IJ')];
     const map = importDrawing(drawing, { cellM: 200, ways: { ...ways, IJ: road }, relations });

@@ -65,7 +65,7 @@ export function* importRoute(searcher: Searcher, { file, vehicle }: ImportReques
     laid,
     [points[0], points[points.length - 1]].map((end) => ({ ...end, atM: 0 })),
   );
-  const { pieces } = yield* mend(searcher, bare);
+  const { pieces } = yield* mend(searcher, bare, 'oneWays');
 
   const trace = tracePieces(graph, pieces);
   const ours = measureLine(Array.from(trace.latE6, (_, point) => tracePoint(trace, point)));

@@ -1,10 +1,12 @@
 import { measureLine } from '@scenic/core/geo/line';
-import { isRoad, type Piece } from '../describe/course';
+import { type Course, isRoad, type Piece } from '../describe/course';
 import { edgeLengthM, reverseOf } from '../graph/edges';
 import type { RoadGraph } from '../graph/roadGraph';
 import type { Trip } from '../rules/trip';
 import { U_TURN_COST } from '../rules/turnTime';
 import type { EdgePoint } from '../search/path';
+import type { Departure } from '../search/query';
+import { entriesOf } from './entries';
 
 /** A place at which a new way may leave the line or meet it, with the price of the line given up for that. */
 export interface Anchor extends EdgePoint {
@@ -42,18 +44,24 @@ export interface Window {
 }
 
 /** The end of each piece from `near` back to `far`, and `far` itself in both directions. */
-export function leavingAnchors(graph: RoadGraph, pieces: readonly Piece[], { near, far, skipShare }: Window): Anchor[] {
-  const anchors: Anchor[] = [];
+export function leavingAnchors(course: Course, { near, far, skipShare }: Window): (Anchor & Departure)[] {
+  const { pieces, trip } = course;
+  const { graph } = trip;
+  const entries = entriesOf(course);
+  const anchors: (Anchor & Departure)[] = [];
   let cost = 0;
   for (let i = near - 1; i >= far; i--) {
     const piece = pieces[i];
-    if (isRoad(piece)) anchors.push({ edge: piece.edge, atM: piece.endM, cost, piecesBefore: i + 1 });
-    cost += skipShare * pieceS(graph, piece);
+    const { state, elapsedS } = entries[i];
+    const passS = pieceS(graph, piece);
+    if (isRoad(piece))
+      anchors.push({ edge: piece.edge, atM: piece.endM, cost, piecesBefore: i + 1, state, elapsedS: elapsedS + passS });
+    cost += skipShare * passS;
   }
   const first = pieces.at(far);
   if (!first || !isRoad(first)) return anchors;
-  const start = { edge: first.edge, atM: first.startM, cost, piecesBefore: far };
-  return [...anchors, start, turned(graph, start)];
+  const start = { edge: first.edge, atM: first.startM, cost, piecesBefore: far, elapsedS: entries[far].elapsedS };
+  return [...anchors, { ...start, state: entries[far].state }, turned(graph, start)];
 }
 
 /** The start of each piece from `near` on to `far`, and `far` itself in both directions. */

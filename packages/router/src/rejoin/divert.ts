@@ -1,4 +1,5 @@
 import type { Course } from '../describe/course';
+import type { Query } from '../search/query';
 import { leavingAnchors, meetingAnchors } from './anchors';
 import type { Searcher, Sliced } from './searcher';
 import { findWay, splice, type Via } from './way';
@@ -8,14 +9,13 @@ const SKIP_SHARE = 0.6;
 /** A detour leaves and meets the line within this many junctions of its cause. */
 const MAX_WINDOW_PIECES = 400;
 
-export interface Diversion {
+export interface Diversion extends Pick<Query, 'extraCost'> {
   /** The pieces from `first` to just before `end` are left out. There may be none. */
   readonly first: number;
   readonly end: number;
   readonly via?: Via;
   /** Other pieces that must stay. Stops always do, unless they lie among those left out. */
   readonly kept?: readonly number[];
-  readonly elapsedS?: number;
 }
 
 export interface Diverted {
@@ -32,7 +32,7 @@ export const stopBoundaries = ({ waypoints }: Course): number[] =>
 export function* divert(
   searcher: Searcher,
   course: Course,
-  { first, end, via, kept = [], elapsedS }: Diversion,
+  { first, end, via, kept = [], extraCost }: Diversion,
 ): Sliced<Diverted | undefined> {
   const { pieces, trip } = course;
   const stops = stopBoundaries(course);
@@ -49,13 +49,13 @@ export function* divert(
   const keptBefore = Math.max(-1, ...kept.filter((piece) => piece < first));
   const keptAfter = Math.min(Infinity, ...kept.filter((piece) => piece >= end));
 
-  const from = leavingAnchors(trip.graph, pieces, { near: first, far: earliest, skipShare: SKIP_SHARE })
-    .filter(({ piecesBefore }) => piecesBefore > keptBefore)
-    .map((anchor) => ({ ...anchor, elapsedS }));
+  const from = leavingAnchors(course, { near: first, far: earliest, skipShare: SKIP_SHARE }).filter(
+    ({ piecesBefore }) => piecesBefore > keptBefore,
+  );
   const to = meetingAnchors(trip, pieces, { near: end, far: latest, skipShare: SKIP_SHARE }).filter(
     ({ piecesBefore }) => piecesBefore <= keptAfter,
   );
-  const way = yield* findWay(searcher, { trip, from, via: via ? [via] : [], to });
+  const way = yield* findWay(searcher, { trip, from, via: via ? [via] : [], to, extraCost });
   if (!way) return undefined;
   const meets = to[way.arrival].piecesBefore;
   const diverted = splice(course, way, from[way.departure].piecesBefore, meets);

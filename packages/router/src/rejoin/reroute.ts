@@ -11,6 +11,7 @@ import { bothWays, departuresFrom } from '../search/snap';
 import { type Ahead, lineAhead } from './ahead';
 import { type Anchor, meetingAnchors, pieceLengthM, turned } from './anchors';
 import { stopBoundaries } from './divert';
+import { mend } from './mend';
 import type { Searcher, Sliced } from './searcher';
 import { orThroughRoad, snapOrRefuse } from './snapping';
 import { insertStop, passPieces } from './stops';
@@ -171,7 +172,8 @@ export function* reroute(searcher: Searcher, request: RerouteRequest): Sliced<Re
       ? goFastest(searcher, driver, ahead)
       : rejoinLine(searcher, driver, ahead, request);
     if (!rejoined) continue;
-    const course = addStop ? yield* insertStop(searcher, rejoined.course, addStop) : rejoined.course;
+    const spliced = addStop ? yield* insertStop(searcher, rejoined.course, addStop) : rejoined.course;
+    const course = yield* mend(searcher, spliced, 'turns');
     const directions = describeCourse({ ...course, startsWithUTurn: startsWithUTurn(course, driver, headingDeg) });
     return { ...directions, skippedM: Math.round(rejoined.skippedM) };
   }

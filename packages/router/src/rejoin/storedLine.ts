@@ -9,11 +9,17 @@ import { segmentOf } from '../graph/edges';
 import { courseOfLine, isLaidRoad, type LaidLine, reverseLine, SAME_PLACE_M } from '../match/laidLine';
 import { layStoredLine } from '../match/lay';
 import { Trip } from '../rules/trip';
-import { mend, noticesOfObstacles, type Obstacle, obstaclesOn } from './mend';
+import { mend, noticesOfObstacles, obstaclesOn } from './mend';
 import type { Searcher, Sliced } from './searcher';
 
-/** A way round that keeps less of a route's length than this is another trip, not a detour. */
-const MIN_DETOUR_SHARE = 1 / 3;
+/** A short route may well be this much shorter the other way round a block. */
+const SAME_TRIP_M = 5000;
+
+/** Ways round that leave less than a third of a route's length make another trip of it. */
+const isSameTrip = ({ lengthKm, gaps = [] }: Directions, { lengthM }: MeasuredLine): boolean => {
+  const keptM = gaps.reduce((sumM, { fromM, toM }) => sumM + toM - fromM, lengthKm * 1000);
+  return keptM >= Math.min(lengthM / 3, lengthM - SAME_TRIP_M);
+};
 
 export interface StoredLine {
   readonly line: MeasuredLine;
@@ -53,10 +59,10 @@ export function* checkLine(searcher: Searcher, request: PlannedLine): Sliced<Lin
   const obstacles = obstaclesOn(course);
   const closures = noticesOfObstacles(obstacles, 'closureOnRoute');
   if (closures.length === 0) return { closures, detour: null };
-  const mended = yield* mend(searcher, course);
+  const mended = yield* mend(searcher, course, 'closures');
   if (obstaclesOn(mended).length > 0) return { closures, detour: null };
   const detour = describeCourse({ ...mended, notices: noticesOfObstacles(obstacles, 'closureAvoided') });
-  return { closures, detour: detour.lengthKm * 1000 >= MIN_DETOUR_SHARE * line.lengthM ? detour : null };
+  return { closures, detour: isSameTrip(detour, line) ? detour : null };
 }
 
 /** The same roads the other way, going round what is one-way. Closures of the day are told, and left to the check. */
@@ -67,13 +73,16 @@ export function* reverseRoute(searcher: Searcher, request: PlannedLine): Sliced<
     .map((waypoint) => ({ ...waypoint, atM: line.lengthM - waypoint.atM }));
   const back = reverseLine(searcher.graph, laid);
   const trip = tripAlong(searcher, request, back);
-  const course = yield* mend(searcher, courseOfLine(trip.onBestDay(), back, waypoints));
-  const [left] = obstaclesOn(course) as (Obstacle | undefined)[];
-  if (left) {
-    throw new Refusal(
-      'NO_ROUTE',
-      `The route cannot be driven the other way: no road leads round ${left.closures[0].road ?? 'a one-way road'}.`,
-    );
-  }
-  return describeCourse({ ...course, notices: noticesOfObstacles(obstaclesOn({ ...course, trip }), 'closureOnRoute') });
+  const course = yield* mend(searcher, courseOfLine(trip.onBestDay(), back, waypoints), 'oneWays');
+  const left = obstaclesOn(course);
+  const directions = describeCourse({
+    ...course,
+    notices: noticesOfObstacles(obstaclesOn({ ...course, trip }), 'closureOnRoute'),
+  });
+  if (left.length === 0 && isSameTrip(directions, line)) return directions;
+  const cause =
+    left.length > 0
+      ? `no road leads round ${left[0].cause.road ?? 'a one-way road'}`
+      : 'too much of it depends on one-way roads';
+  throw new Refusal('NO_ROUTE', `The route cannot be driven the other way: ${cause}.`);
 }
