@@ -36,7 +36,7 @@ function parse(file: string): v.InferOutput<typeof CollectionSchema> {
     json = JSON.parse(decodeBuffer(readFileSync(file), { defaultEncoding: 'utf-8' }));
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
-    throw badFile(file, `is not complete JSON (${error.message}).`);
+    throw badFile(file, `is not complete JSON (${error.message.replace(/\s+/g, ' ')}).`);
   }
   const result = v.safeParse(CollectionSchema, json, { abortEarly: true });
   if (result.success) return result.output;
