@@ -6,7 +6,7 @@ import { afterAll, beforeAll, describe, expect, inject, test } from 'vitest';
 import { ensureBuilt } from '../../../../scripts/build.js';
 import { packagePath } from '../packageFiles';
 import { givenFiles, roadExtract } from '../testing/roadFiles';
-import { createTestClient } from '../testing/startTestServer';
+import { createTestClient } from '../testing/client';
 import { givenStoredData, type StoredData } from '../testing/templates';
 
 const ANDORRA = sharedPath('maps/andorra');

@@ -5,7 +5,7 @@ import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { type PostgresCluster, startPostgresCluster } from '../testing/postgresCluster';
 import { givenFiles } from '../testing/roadFiles';
-import { createTestClient } from '../testing/startTestServer';
+import { createTestClient } from '../testing/client';
 
 const open = (url: string) =>
   openInstallation(readSettings(givenFiles(), { DATABASE_URL: url, SCENIC_LOG_LEVEL: 'silent' }), 'server');

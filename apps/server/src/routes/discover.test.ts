@@ -5,7 +5,8 @@ import { readCatalogue } from '../catalogue/content';
 import { publishRoutes } from '../catalogue/publish';
 import { curatedRow } from '../catalogue/rows';
 import { addMaps } from '../maps/maps';
-import { givenServer, type TestClient } from '../testing/startTestServer';
+import type { TestClient } from '../testing/client';
+import { givenServer } from '../testing/startTestServer';
 
 type Query = Parameters<TestClient['routes']['list']>[0];
 
