@@ -1,5 +1,5 @@
 const UNTRANSPILED =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@orpc|@maplibre|@shopify';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@orpc|@maplibre|@shopify|flatbush|flatqueue';
 
 /** Screens are tested as each phone renders them. Pure logic (`*.test.ts`) runs under Vitest. */
 module.exports = {

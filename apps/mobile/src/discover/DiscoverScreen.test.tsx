@@ -1,9 +1,11 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import type { RouteSummary } from '@scenic/core/routes/route';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeServer } from '../testing/fakeServer';
 import { layOut, renderScreen } from '../testing/renderScreen';
 import { DiscoverScreen } from './DiscoverScreen';
+
+jest.useFakeTimers();
 
 const stelvio: RouteSummary = {
   id: 'stelvio',

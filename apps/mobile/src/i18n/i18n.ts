@@ -1,6 +1,8 @@
 import './plurals';
+import { CountryCodeSchema } from '@scenic/core/geo/country';
 import type { Language, Settings } from '@scenic/core/profile/settings';
 import { getLocales } from 'react-native-localize';
+import * as v from 'valibot';
 import { useSettings } from '../settings/settingsStore';
 import { createFormat, type Format } from './format';
 import { createTranslator } from './translator';
@@ -9,7 +11,9 @@ const HOME_COUNTRY: Record<Language, string> = { en: 'GB', fr: 'FR', de: 'DE', e
 
 /** The device's own variant of a language if it has one, so that Swiss German keeps its decimal point. */
 export function localeOf(language: Language): string {
-  const variant = getLocales().find(({ languageCode }) => languageCode === language);
+  const variant = getLocales().find(
+    ({ languageCode, countryCode }) => languageCode === language && v.is(CountryCodeSchema, countryCode),
+  );
   return `${language}-${variant?.countryCode ?? HOME_COUNTRY[language]}`;
 }
 

@@ -14,7 +14,7 @@ import { boundsOf } from '@scenic/core/geo/latLng';
 import { type ReactNode, useRef, useState } from 'react';
 import { type CameraTarget, type CanvasProps, FIT_DURATION_MS, MAX_ZOOM } from './canvasProps';
 import { fromLngLat, lineAt, toLngLat } from './geometry';
-import { LABELS_START, OVERLAY_SOURCES } from './overlays';
+import { LABELS_START, OVERLAY_SOURCES, type OverlayLayer } from './overlays';
 
 function viewOf(target: CameraTarget) {
   const { follow, padding } = target;
@@ -27,6 +27,13 @@ const stopFor = (target: CameraTarget): CameraStop => ({
   duration: target.follow?.durationMs ?? FIT_DURATION_MS,
   easing: target.follow ? 'linear' : 'ease',
 });
+
+/** Each line names the next, which keeps their order whichever source is added first. */
+function layerAbove(layer: OverlayLayer, layers: OverlayLayer[]): string | undefined {
+  if (layer.type !== 'line') return undefined;
+  const next = layers.at(layers.indexOf(layer) + 1);
+  return next?.type === 'line' ? next.id : LABELS_START;
+}
 
 export function MapCanvas({ baseStyle, layers, data, lines, views, camera, insets, ...props }: CanvasProps): ReactNode {
   const map = useRef<MapRef>(null);
@@ -68,10 +75,14 @@ export function MapCanvas({ baseStyle, layers, data, lines, views, camera, inset
     >
       <Camera initialViewState={firstView} maxZoom={MAX_ZOOM} {...(camera && stopFor(camera))} />
       {OVERLAY_SOURCES.map((source) => (
-        <GeoJSONSource key={source} id={source} data={data[source]} />
-      ))}
-      {layers.map((layer) => (
-        <Layer key={layer.id} {...(layer as LayerProps)} beforeId={layer.type === 'line' ? LABELS_START : undefined} />
+        // After a change of style, Android restores only the layers that are children of a source.
+        <GeoJSONSource key={source} id={source} data={data[source]}>
+          {layers
+            .filter((layer) => layer.source === source)
+            .map((layer) => (
+              <Layer key={layer.id} {...(layer as LayerProps)} beforeId={layerAbove(layer, layers)} />
+            ))}
+        </GeoJSONSource>
       ))}
       {views.map(({ id, at, look, view, onPress, onDrop }) => (
         <ViewAnnotation

@@ -1,4 +1,3 @@
-import type { Bounds } from '@scenic/core/geo/latLng';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +8,15 @@ import { space } from '../theme/tokens';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Text } from '../ui/Text';
 import type { PlacedView } from './canvasProps';
+import { EUROPE } from './geometry';
 import { MapCanvas } from './MapCanvas';
 import type { MapLine, MapViewProps } from './mapProps';
 import { MarkerFace, Puck, PUCK_SIZE } from './MarkerFace';
 import { overlayLayers, useOverlayData } from './overlays';
 import { useBaseStyle } from './useBaseStyle';
-import { fitPadding, useCamera } from './useCamera';
+import { fitPadding, type MapSize, useCamera } from './useCamera';
 
 const NO_LINES: MapLine[] = [];
-const EUROPE: Bounds = [-10, 36, 20, 58];
 const OSM_COPYRIGHT = 'https://www.openstreetmap.org/copyright';
 
 /** The server's map, filling its parent, with lines and markers over it. */
@@ -26,12 +25,13 @@ export function MapView(props: MapViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { scheme, colors } = useTheme();
-  const [height, setHeight] = useState(0);
+  const [mapSize, setMapSize] = useState<MapSize>({ width: 0, height: 0 });
+  const { height } = mapSize;
   const [bearingDeg, setBearingDeg] = useState(0);
   const baseStyle = useBaseStyle(showBestRoads);
   const layers = useMemo(() => overlayLayers(colors), [colors]);
   const data = useOverlayData(lines, props);
-  const camera = useCamera(props, height);
+  const camera = useCamera(props, mapSize);
   const installed = useQuery(queries.maps.installed.queryOptions());
   const [hasDrawn, setHasDrawn] = useState(false);
   if (!hasDrawn && baseStyle && height > 0 && (camera.target || installed.isFetched)) setHasDrawn(true);
@@ -51,7 +51,7 @@ export function MapView(props: MapViewProps): ReactNode {
   }
 
   return (
-    <View style={styles.map} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}>
+    <View style={styles.map} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMapSize(layout)}>
       {hasDrawn && baseStyle && (
         <ErrorBoundary
           fallback={

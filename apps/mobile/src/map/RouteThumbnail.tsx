@@ -7,6 +7,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { serverUrl } from '../api/serverUrl';
 import { makeStyles, useTheme } from '../theme/theme';
 import { radius } from '../theme/tokens';
+import { boundsAround, EUROPE, LANDMARK_SPAN_M } from './geometry';
 import { plateAround } from './plate';
 
 const PIXELS_PER_POINT = 2;
@@ -16,20 +17,23 @@ interface RouteThumbnailProps {
   size: number;
 }
 
-/** The route's real shape over its terrain. Without a line, only its landmarks are drawn. */
+/** The route's real shape over its terrain. Without a line, a dot shows where in the world it is. */
 export function RouteThumbnail({ route: { overviewPolyline, markers }, size }: RouteThumbnailProps): ReactNode {
   const styles = useStyles();
   const { scheme, colors } = useTheme();
   const { bounds, path, dots } = useMemo(() => {
     const line = overviewPolyline === null ? [] : decodePolyline(overviewPolyline);
-    const plate = plateAround(line.length > 0 ? line : markers, size);
+    const plate = plateAround(
+      boundsAround(line.length > 0 ? line : markers, line.length > 0 ? undefined : LANDMARK_SPAN_M) ?? EUROPE,
+      size,
+    );
     return {
       bounds: plate.bounds.map((degrees) => degrees.toFixed(4)).join(),
       path: line
         .map(plate.place)
         .map(({ x, y }, i) => `${i === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
         .join(''),
-      dots: (line.length > 0 ? [line[0], line[line.length - 1]] : markers).map(plate.place),
+      dots: (line.length > 0 ? [line[0], line[line.length - 1]] : markers.slice(0, 1)).map(plate.place),
     };
   }, [overviewPolyline, markers, size]);
 
@@ -50,10 +54,10 @@ export function RouteThumbnail({ route: { overviewPolyline, markers }, size }: R
               key={i}
               cx={x}
               cy={y}
-              r={3}
+              r={path ? 3 : 4.5}
               fill={colors.sheet}
               stroke={path ? colors.ink : colors.accent}
-              strokeWidth={1.75}
+              strokeWidth={path ? 1.75 : 3}
             />
           ))}
         </Svg>

@@ -2,7 +2,7 @@ import { measureLine } from '@scenic/core/geo/line';
 import { offsetByM } from '@scenic/core/geo/measure';
 import { encodePolyline } from '@scenic/core/geo/polyline';
 import { expect, test } from 'vitest';
-import { lineAt } from './geometry';
+import { boundsAround, lineAt } from './geometry';
 import type { MapLine } from './mapProps';
 import { plateAround } from './plate';
 import { routeLines } from './routeShapes';
@@ -43,7 +43,7 @@ test('F1: a gap and a stretch off our roads are not drawn as road', () => {
 });
 
 test('a thumbnail keeps a route’s proportions, north up, and its picture has the same corners', () => {
-  const plate = plateAround([at(0), at(4000, 2000)], 100);
+  const plate = plateAround(boundsAround([at(0), at(4000, 2000)])!, 100);
   const [from, to] = [at(0), at(4000, 2000)].map(plate.place);
   expect((from.y - to.y) / (to.x - from.x)).toBeCloseTo(0.5, 2);
   const [, south, east] = plate.bounds;

@@ -6,6 +6,9 @@ import type { MapLine } from './mapProps';
 const WORLD_PX_AT_ZOOM_0 = 512;
 const FINGER_PX = 16;
 
+/** The view when nothing says where to look. */
+export const EUROPE: Bounds = [-10, 36, 20, 58];
+
 /** A route without a map is shown with enough land around it to tell where it is. */
 export const LANDMARK_SPAN_M = 600_000;
 

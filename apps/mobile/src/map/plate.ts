@@ -3,8 +3,6 @@ import { fromMercator, toMercator } from '@scenic/core/geo/mercator';
 
 /** The route fills this share of the plate. */
 const FILL = 0.78;
-/** About a kilometre, as a share of the world. */
-const MIN_SIDE = 1 / 36_000;
 
 export interface Plate {
   bounds: Bounds;
@@ -12,12 +10,11 @@ export interface Plate {
   place: (point: LatLng) => { x: number; y: number };
 }
 
-/** A square piece of the map around the points, `size` across. */
-export function plateAround(points: readonly LatLng[], size: number): Plate {
-  const [west, south, east, north] = boundsOf(points);
+/** A square piece of the map around the bounds, `size` across. */
+export function plateAround([west, south, east, north]: Bounds, size: number): Plate {
   const [minX, minY] = toMercator({ lat: north, lng: west });
   const [maxX, maxY] = toMercator({ lat: south, lng: east });
-  const side = Math.max(MIN_SIDE, maxX - minX, maxY - minY) / FILL;
+  const side = Math.max(maxX - minX, maxY - minY) / FILL;
   const [left, top] = [(minX + maxX - side) / 2, (minY + maxY - side) / 2];
   return {
     bounds: boundsOf([fromMercator(left, top), fromMercator(left + side, top + side)]),

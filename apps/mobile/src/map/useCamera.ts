@@ -28,6 +28,11 @@ export function followPadding(insets: EdgeInsets, height: number): EdgeInsets {
   return { ...insets, top: insets.top + openHeight * (2 * FOCUS_SHARE - 1) };
 }
 
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
 interface Camera {
   target: CameraTarget | undefined;
   /** Call when the user moves the map: the present fit then no longer follows the insets. */
@@ -35,7 +40,7 @@ interface Camera {
 }
 
 /** Turns props, which are new objects at each render, into a target that is new only when the camera should move. */
-export function useCamera({ insets, fit, follow }: MapViewProps, height: number): Camera {
+export function useCamera({ insets, fit, follow }: MapViewProps, { width, height }: MapSize): Camera {
   const fitKey = follow || !fit ? null : fit.join();
   const [releasedKey, setReleasedKey] = useState<string | null>(null);
   if (releasedKey !== null && releasedKey !== fitKey) setReleasedKey(null);
@@ -44,7 +49,7 @@ export function useCamera({ insets, fit, follow }: MapViewProps, height: number)
   const wanted = follow
     ? { follow, padding: followPadding(insets, height) }
     : bounds && { bounds, padding: fitPadding(insets, height) };
-  const text = wanted && JSON.stringify(wanted);
+  const text = wanted && JSON.stringify({ ...wanted, width });
   const target = useMemo(() => (text === undefined ? undefined : (JSON.parse(text) as CameraTarget)), [text]);
   return { target, release: () => setReleasedKey(fitKey) };
 }

@@ -108,6 +108,6 @@ export function LoopChips(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  chips: { flexDirection: 'row', columnGap: space.sm },
   others: { marginLeft: 'auto' },
 });

@@ -60,7 +60,7 @@ export function PlanResults({ name, planned, cursor, onImport }: PlanResultsProp
           {t('planner.outdated')}
         </Text>
       )}
-      <View>
+      <View style={styles.aboveFigures}>
         <View aria-busy={isOutdated} style={isOutdated && styles.outdated}>
           <RouteChoices mode={plan.mode} routes={routes} chosen={chosen} />
         </View>
@@ -130,6 +130,8 @@ function ExtraTime({ routes: [fastest, scenic], isSettled }: { routes: Direction
 }
 
 const styles = StyleSheet.create({
+  // The last row's hairline and the figures' own become one.
+  aboveFigures: { marginBottom: -space.lg - 1 },
   hints: { gap: space.sm },
   extraTime: { paddingTop: space.md },
   outdated: { opacity: 0.5 },

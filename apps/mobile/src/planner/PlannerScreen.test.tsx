@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import type { DirectionsRequest } from '@scenic/core/routing/requests';
 import { directionsAlong } from '@scenic/core/testing/directionsAlong';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -6,6 +6,8 @@ import { fakeServer } from '../testing/fakeServer';
 import { layOut, renderScreen } from '../testing/renderScreen';
 import { PlannerScreen } from './PlannerScreen';
 import { usePlan } from './planStore';
+
+jest.useFakeTimers();
 
 const touchMap = async (event: 'press' | 'longPress', lng: number) =>
   fireEvent(await screen.findByTestId('map'), event, { nativeEvent: { lngLat: [lng, 46] } });

@@ -30,7 +30,11 @@ export function RouteChoices({ mode, routes, chosen }: RouteChoicesProps): React
           mode === 'loop'
             ? t('planner.loop.numbered', { number: index + 1 })
             : t(index === 0 ? 'planner.fastest' : 'planner.scenic');
-        const details = [format.distance(route.lengthKm * 1000), t('route.merit.bends', { count: route.facts.bends })];
+        const [time, length] = [format.duration(route.durationS), format.distance(route.lengthKm * 1000)];
+        const [headline, ...details] = [
+          ...(mode === 'loop' ? [length, time] : [time, length]),
+          t('route.merit.bends', { count: route.facts.bends }),
+        ];
         return (
           <Touchable
             key={index}
@@ -45,7 +49,7 @@ export function RouteChoices({ mode, routes, chosen }: RouteChoicesProps): React
                 {name}
               </Text>
             </View>
-            <Text variant="heading">{format.duration(route.durationS)}</Text>
+            <Text variant="heading">{headline}</Text>
             <Text variant="small" color="inkSoft">
               {details.join(routes.length > 2 ? '\n' : ' · ')}
             </Text>

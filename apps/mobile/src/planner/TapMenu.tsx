@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../theme/theme';
-import { floatingShadow, radius, size } from '../theme/tokens';
+import { floatingPlate, size } from '../theme/tokens';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { canAddStop, type Plan, type Slot, withoutPoint, withStop } from './plan';
@@ -53,9 +53,7 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: size.column,
     marginHorizontal: 'auto',
     flexDirection: 'row',
-    borderRadius: radius.plate,
-    backgroundColor: colors.sheet,
-    ...floatingShadow,
+    ...floatingPlate(colors),
   },
   choice: { flex: 1, borderRightWidth: 1, borderRadius: 0, borderColor: colors.rule },
 }));

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 export type Scheme = 'light' | 'dark';
 
@@ -45,6 +45,15 @@ export const size = { target: 44, driveTarget: 56, column: 420, page: 640, wideF
 
 /** Only for what floats over the map. */
 export const floatingShadow = { boxShadow: '0 1px 8px rgba(20, 18, 12, 0.22)' } as const;
+
+/** A control over the map. At night a shadow cannot be seen, so it also has a hairline. */
+export const floatingPlate = (colors: Colors): ViewStyle => ({
+  borderWidth: 1,
+  borderColor: colors.rule,
+  borderRadius: radius.plate,
+  backgroundColor: colors.sheet,
+  ...floatingShadow,
+});
 
 /** Each weight is a family of its own, since Android cannot pick a weight from fonts loaded at run time. */
 export const font = {

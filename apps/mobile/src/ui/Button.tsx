@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 import { makeStyles, useTheme } from '../theme/theme';
-import { floatingShadow, radius, size, space } from '../theme/tokens';
+import { floatingPlate, radius, size, space } from '../theme/tokens';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -75,7 +75,7 @@ const useStyles = makeStyles((colors) => ({
   },
   primary: { backgroundColor: colors.accent },
   secondary: { borderWidth: 1, borderColor: colors.outline },
-  floating: { minHeight: size.target, backgroundColor: colors.sheet, ...floatingShadow },
+  floating: { minHeight: size.target, ...floatingPlate(colors) },
   link: { minHeight: size.target, paddingHorizontal: space.sm },
   large: { minHeight: size.driveTarget },
   label: { flexShrink: 1 },

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { makeStyles } from '../theme/theme';
+import { makeStyles, useIsWide } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 import { Field } from './Field';
 import { type Glyph, Icon } from './Icon';
@@ -46,9 +46,10 @@ export function Chip({ label, onPress, selected = false, icon, opens, acts }: Ch
   );
 }
 
-/** One line of chips that scrolls sideways, from edge to edge. */
+/** One line of chips that scrolls sideways, from edge to edge. On a wide screen it wraps, since a mouse cannot swipe. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (useIsWide()) return <View style={[styles.group, styles.margins]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -96,7 +97,7 @@ export function ChipGroup<Value extends string>({
 }
 
 const useStyles = makeStyles((colors) => ({
-  target: { minHeight: size.target, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: size.target, maxWidth: '100%', flexShrink: 1, justifyContent: 'center' },
   chip: {
     minHeight: 34,
     flexDirection: 'row',
@@ -111,5 +112,6 @@ const useStyles = makeStyles((colors) => ({
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: space.sm, paddingHorizontal: space.lg },
+  margins: { paddingHorizontal: space.lg },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 }));

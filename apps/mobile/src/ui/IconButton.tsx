@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, useTheme } from '../theme/theme';
-import { type ColorName, floatingShadow, radius, size } from '../theme/tokens';
+import { type ColorName, floatingPlate, radius, size } from '../theme/tokens';
 import { type Glyph, Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -54,6 +54,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.plate,
   },
   outlined: { borderWidth: 1, borderColor: colors.outline },
-  floating: { backgroundColor: colors.sheet, ...floatingShadow },
+  floating: floatingPlate(colors),
   large: { minWidth: size.driveTarget, minHeight: size.driveTarget },
 }));

@@ -143,6 +143,8 @@ const useStyles = makeStyles((colors) => ({
   sheet: {
     ...StyleSheet.absoluteFill,
     top: undefined,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.sheet,

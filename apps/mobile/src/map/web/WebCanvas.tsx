@@ -53,6 +53,8 @@ function moveCamera(map: WebMap, target: CameraTarget, animate: boolean) {
       easing: (share) => share,
     });
   } else {
+    // MapLibre learns of a new size a moment after React does.
+    map.resize();
     // A fit adds its padding to the one that following has left behind.
     map.setPadding(NO_PADDING);
     map.fitBounds(target.bounds, { padding, bearing: 0, pitch: 0, duration: FIT_DURATION_MS, animate, linear: true });
