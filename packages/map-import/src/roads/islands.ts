@@ -1,4 +1,3 @@
-import { VEHICLES } from '@scenic/core/routing/options';
 import { type RoadGraph, SegmentFlag, Trip } from '@scenic/router';
 
 /** A network of this many junctions is worth routing on by itself. */
@@ -40,10 +39,10 @@ function connectedGroups(graph: RoadGraph, isPassable: Uint8Array): Int32Array {
   return group;
 }
 
-/** Marks the roads that mapping slips, bollards or the extract's edge have cut off, in one direction or both. */
+/** Marks the roads that mapping slips, bollards or the extract's edge have cut off from cars, in one direction or both. */
 export function markIslands(graph: RoadGraph): void {
-  const trips = VEHICLES.map((vehicle) => new Trip(graph, { vehicle }, null));
-  const isPassable = graph.edgeAccess.map((_, edge) => Number(trips.some((t) => t.entryCost(edge, 0) < Infinity)));
+  const trip = new Trip(graph, { vehicle: 'car' }, null);
+  const isPassable = graph.edgeAccess.map((_, edge) => Number(trip.entryCost(edge, 0) < Infinity));
   const group = connectedGroups(graph, isPassable);
   const size = new Uint32Array(graph.nodeCount);
   for (const number of group) size[number]++;
@@ -52,7 +51,7 @@ export function markIslands(graph: RoadGraph): void {
 
   const canBeVisited = (edge: number) => {
     const [from, to] = [graph.edgeToNode[edge ^ 1], graph.edgeToNode[edge]];
-    const canTurnBack = trips.some((trip) => trip.runningFactor(edge ^ 1, 0) < Infinity);
+    const canTurnBack = trip.runningFactor(edge ^ 1, 0) < Infinity;
     return isPassable[edge] && isOnMainland(from) && (group[from] === group[to] || canTurnBack);
   };
   for (let segment = 0; segment < graph.segmentCount; segment++) {

@@ -224,14 +224,19 @@ describe('waypoints', () => {
     expect(map.waysDriven('1', '3')).toEqual(['AB', 'BC']);
   });
 
-  test('a tap on a cut-off car park lands on the road beside it', () => {
+  test('a tap on a cut-off street lands on a road close by, and one on a cut-off track on the nearest road', () => {
     const drawing = `
       A-1-B---C---D---E---F---G---H---I---J
 
                 X2Y`;
-    const ways = Object.fromEntries(['AB', 'BC', 'CD', 'DE', 'EF', 'FG', 'GH', 'HI', 'IJ', 'XY'].map((w) => [w, road]));
-    const map = importDrawing(drawing, { cellM: 50, ways });
-    expect(distanceM(endOf(map.directions('12')), map.at('2'))).toBeCloseTo(100, 0);
+    const ways = Object.fromEntries(['AB', 'BC', 'CD', 'DE', 'EF', 'FG', 'GH', 'HI', 'IJ'].map((way) => [way, road]));
+    const walkM = (cellM: number, highway: string) => {
+      const map = importDrawing(drawing, { cellM, ways: { ...ways, XY: { highway } } });
+      return distanceM(endOf(map.directions('12')), map.at('2'));
+    };
+    expect(walkM(50, 'residential')).toBeCloseTo(100, 0);
+    expect(walkM(500, 'track')).toBeCloseTo(1000, 0);
+    expect(() => walkM(500, 'residential')).toThrow(/No open road/);
   });
 
   test('a waypoint on a junction is reached and left by any of its roads', () => {

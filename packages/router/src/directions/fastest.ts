@@ -1,7 +1,7 @@
 import { Refusal } from '@scenic/core/api/errors';
 import type { Notice, Waypoint } from '@scenic/core/routing/directions';
 import type { RoutingOptions } from '@scenic/core/routing/options';
-import { SegmentFlag } from '../graph/attributes';
+import { RoadClass, SegmentFlag } from '../graph/attributes';
 import { type Closure, closuresOn } from '../rules/closures';
 import { Trip } from '../rules/trip';
 import type { Path } from '../search/path';
@@ -31,7 +31,11 @@ function ontoOpenRoads(finder: Pathfinder, trip: Trip, waypoints: readonly Waypo
     Math.min(trip.runningFactor(2 * segment, 0), trip.runningFactor(2 * segment + 1, 0)) < Infinity;
   return points.map((point, i) => {
     const open = isWanted(point.segment) ? null : finder.snap(waypoints[i], { vehicle: trip.vehicle, isWanted });
-    return open && open.offM < point.offM + WALK_M ? open : point;
+    // A cut-off track is out in the hills, and the nearest road is the answer. A cut-off street is on a real island.
+    const { segmentClass, segmentFlags } = finder.graph;
+    const isStrayTrack =
+      segmentFlags[point.segment] & SegmentFlag.island && segmentClass[point.segment] >= RoadClass.service;
+    return open && (isStrayTrack || open.offM < point.offM + WALK_M) ? open : point;
   });
 }
 

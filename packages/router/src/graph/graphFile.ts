@@ -3,7 +3,7 @@ import { STORED_BOUNDS } from '../search/profiles';
 import { COLUMNS, type GraphColumns, type GraphFacts, type RoadGraph } from './roadGraph';
 
 /** Raise it when the meaning of stored values changes. A change of columns or profiles is noticed without it. */
-const REVISION = 2;
+const REVISION = 3;
 const MAGIC = 0x48505247;
 const PREFIX_BYTES = 12;
 const ALIGNMENT = 8;
