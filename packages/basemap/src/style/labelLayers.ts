@@ -41,13 +41,13 @@ export function labelLayers(colors: MapColors, language: Language): StyleLayer[]
       minzoom: 12,
       layout: { ...alongLine, 'text-size': 12, 'symbol-spacing': 500, 'text-letter-spacing': 0.05 },
     }),
-    label('serif-regular', colors.softText, {
+    label('serif-regular', colors.text, {
       id: 'road-names',
       ...from('road'),
       minzoom: 14,
       layout: { ...alongLine, 'text-size': byZoom({ 14: 11.5, 18: 15 }), 'symbol-spacing': 350 },
     }),
-    label('serif-bold', colors.softText, {
+    label('serif-bold', colors.text, {
       id: 'road-numbers',
       ...from('road'),
       minzoom: 10,
