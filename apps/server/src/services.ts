@@ -3,6 +3,9 @@ import { type Keys, loadKeys } from './accounts/keys';
 import { type Routing, startRouting } from './routing/routing';
 import { localSuggester } from './suggestions/localSuggester';
 import type { RouteSuggester } from './suggestions/suggester';
+import { JOBS } from './jobs/allJobs';
+import { type Jobs, startJobs } from './jobs/jobs';
+import { inAppNotifier, type Notifier } from './notifications/notifier';
 import { createRateLimits, type RateLimits } from './http/rateLimits';
 import type { Installation } from './installation';
 import { followActiveMap, type LiveMap } from './maps/liveMap';
@@ -11,6 +14,8 @@ import { followActiveMap, type LiveMap } from './maps/liveMap';
 export interface Services extends Omit<Installation, 'close'> {
   limits: RateLimits;
   keys: Keys;
+  jobs: Jobs;
+  notifier: Notifier;
   suggester: RouteSuggester;
   codeSender: CodeSender;
   map: LiveMap;
@@ -29,5 +34,22 @@ export async function startServices(
   const map = await followActiveMap(installation);
   onClose(map.close);
   const routing = await startRouting(map, settings.SCENIC_ROUTING_THREADS);
-  return { db, pool, settings, log, limits, keys, codeSender, suggester: localSuggester, map, routing };
+  const jobs = await startJobs(installation, JOBS);
+  onClose(jobs.stop);
+  const services = {
+    db,
+    pool,
+    settings,
+    log,
+    limits,
+    keys,
+    codeSender,
+    suggester: localSuggester,
+    map,
+    routing,
+    jobs,
+    notifier: inAppNotifier,
+  };
+  await jobs.work(services);
+  return services;
 }

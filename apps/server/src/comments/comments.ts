@@ -5,6 +5,7 @@ import { asUser } from '../accounts/asUser';
 import type { Db } from '../db/schema';
 import { readPositionCursor, toPage } from '../http/cursor';
 import { requireVisibleRoute } from '../routes/queries';
+import type { Services } from '../services';
 
 const PAGE_SIZE = 20;
 
@@ -37,7 +38,7 @@ export async function listComments(
 }
 
 export function addComment(
-  db: Db,
+  { db, notifier }: Pick<Services, 'db' | 'notifier'>,
   authorId: string,
   { id, targetId, text }: CommentTarget & { id: string; text: string },
 ): Promise<void> {
@@ -49,6 +50,13 @@ export function addComment(
       .onConflict((conflict) => conflict.column('id').doUpdateSet({ id }).where('comments.authorId', '=', authorId))
       .returning('id')
       .executeTakeFirstOrThrow(() => new Refusal('CONFLICT', 'That id is taken'));
+    const { ownerId } = await transaction
+      .selectFrom('routes')
+      .select('ownerId')
+      .where('id', '=', targetId)
+      .executeTakeFirstOrThrow();
+    const event = { type: 'routeComment', routeId: targetId } as const;
+    if (ownerId) await notifier.notify(transaction, { to: [ownerId], event, actorId: authorId, onceKey: id });
   });
 }
 

@@ -8,9 +8,9 @@ const COMMENTS: RateLimit = { points: 60, perS: 600 };
 
 export const commentsHandlers = api.comments.router({
   list: viewerApi.comments.list.handler(({ input, context: { db, viewerId } }) => listComments(db, viewerId, input)),
-  add: userApi.comments.add.handler(async ({ input, context: { db, userId, limits } }) => {
-    await limits.spend(COMMENTS, userId);
-    await addComment(db, userId, input);
+  add: userApi.comments.add.handler(async ({ input, context }) => {
+    await context.limits.spend(COMMENTS, context.userId);
+    await addComment(context, context.userId, input);
     return DONE;
   }),
   delete: userApi.comments.delete.handler(async ({ input, context: { db, userId } }) => {

@@ -1,6 +1,7 @@
 import { accountsMigration } from '../accounts/tables';
 import { commentsMigration } from '../comments/tables';
 import { libraryMigration } from '../library/tables';
+import { notificationsMigration } from '../notifications/tables';
 import { opinionsMigration } from '../opinions/tables';
 import { flagsMigration } from '../flags/tables';
 import { mapsMigration } from '../maps/tables';
@@ -26,6 +27,7 @@ export const MIGRATIONS: Migration[] = [
   flagsMigration,
   libraryMigration,
   opinionsMigration,
+  notificationsMigration,
   commentsMigration,
   placesMigration,
   routesMigration,

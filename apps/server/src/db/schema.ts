@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { CommentTables } from '../comments/tables';
 import type { LibraryTables } from '../library/tables';
+import type { NotificationTables } from '../notifications/tables';
 import type { OpinionTables } from '../opinions/tables';
 import type { FlagTables } from '../flags/tables';
 import type { MapTables } from '../maps/tables';
@@ -14,6 +15,7 @@ export type Database = MapTables &
   RouteTables &
   AccountTables &
   LibraryTables &
+  NotificationTables &
   OpinionTables &
   CommentTables &
   FlagTables;

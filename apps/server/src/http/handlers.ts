@@ -3,6 +3,7 @@ import { commentsHandlers } from '../comments/http';
 import { crashesHandler } from '../crashes/http';
 import { flagsHandler } from '../flags/http';
 import { libraryHandlers } from '../library/http';
+import { notificationsHandlers } from '../notifications/http';
 import { opinionsHandlers } from '../opinions/http';
 import { routingHandlers } from '../routing/http';
 import { suggestionsHandler } from '../suggestions/http';
@@ -17,6 +18,7 @@ export const handlers = {
   auth: authHandlers,
   profile: profileHandlers,
   library: libraryHandlers,
+  notifications: notificationsHandlers,
   opinions: opinionsHandlers,
   comments: commentsHandlers,
   suggestions: suggestionsHandler,

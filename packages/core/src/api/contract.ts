@@ -3,6 +3,7 @@ import { commentsContract } from '../comments/contract';
 import { crashesContract } from '../crashes/contract';
 import { flagsContract } from '../flags/contract';
 import { libraryContract } from '../library/contract';
+import { notificationsContract } from '../notifications/contract';
 import { opinionsContract } from '../opinions/contract';
 import { suggestionsContract } from '../suggestions/contract';
 import { mapsContract } from '../maps/contract';
@@ -17,6 +18,7 @@ export const contract = {
   auth: authContract,
   profile: profileContract,
   library: libraryContract,
+  notifications: notificationsContract,
   opinions: opinionsContract,
   comments: commentsContract,
   suggestions: suggestionsContract,
