@@ -1,5 +1,5 @@
 import { ROAD_TYPES } from '@scenic/core/routing/options';
-import { Apex, EdgeFlag, edgeLengthM, FULL_SHARE, ROAD_TYPE_BIT, RoadClass, type RoadGraph } from '@scenic/router';
+import { Apex, edgeLengthM, FULL_SHARE, ROAD_TYPE_BIT, RoadClass, type RoadGraph } from '@scenic/router';
 import type { HeightAt } from '../roads/geometry';
 import type { LandCover } from './landCover';
 import { RoadProfile } from './roadProfile';
@@ -22,11 +22,13 @@ function scoreRoad(graph: RoadGraph, road: RoadProfile, survey: (segment: number
     segments.map((segment, i) => bendM[i] / graph.segmentLengthM[segment]),
     REACH_M.twist,
   );
+  const spanM = road.spanM();
   const climbM = road.climbM(REACH_M.climb);
   const nearPass = road.nearness('pass', REACH_M.pass);
   const nearViewpoint = road.nearness('viewpoint', REACH_M.viewpoint);
   const settings = segments.map((segment, i): Setting =>
     Object.assign(survey(segment), {
+      spanM,
       twist: twist[i],
       climbM: climbM[i],
       nearPass: nearPass[i],
@@ -36,8 +38,8 @@ function scoreRoad(graph: RoadGraph, road: RoadProfile, survey: (segment: number
 
   const scores = segments.map((segment, i) => {
     const setting = settings[i];
-    const isOneWay = ((graph.edgeFlags[2 * segment] | graph.edgeFlags[2 * segment + 1]) & EdgeFlag.wrongWay) !== 0;
-    const [views, calm] = [viewsOf(setting), calmOf(graph, segment, setting.town, isOneWay)];
+
+    const [views, calm] = [viewsOf(setting), calmOf(graph, segment, setting)];
     graph.segmentBendM[segment] = Math.min(MOST_BEND_M, Math.round(bendM[i]));
     graph.segmentWater[segment] = stored(setting.water);
     graph.segmentWoods[segment] = stored(setting.woods);

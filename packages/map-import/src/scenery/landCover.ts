@@ -2,7 +2,7 @@ import { haversineM } from '@scenic/core/geo/measure';
 import { E7, type OsmArea, type OsmConsumer, type OsmWay, type Tags } from '../osm/types';
 import { type LineE7, Raster } from './raster';
 
-export const Cover = { woods: 1, freshWater: 2, coast: 4 } as const;
+export const Cover = { woods: 1, freshWater: 2, coast: 4, works: 8 } as const;
 
 /** From how many raster cells away each is part of the view. */
 const SEEN_FROM = { river: 1, lake: 2, coast: 4 };
@@ -10,6 +10,8 @@ const SEEN_FROM = { river: 1, lake: 2, coast: 4 };
 const LAKE_SHORE_M = 900;
 
 const isWoods = (tags: Tags): boolean => tags.natural === 'wood' || tags.landuse === 'forest';
+const isWorks = (tags: Tags): boolean =>
+  /^(industrial|commercial|retail|quarry|landfill|port)$/.test(tags.landuse ?? '');
 const isRiver = (tags: Tags): boolean => /^(river|canal)$/.test(tags.waterway ?? '') && (tags.tunnel ?? 'no') === 'no';
 const isOpenWater = (tags: Tags): boolean =>
   (tags.natural === 'water' && !/^(wastewater|basin|stream|ditch|drain)$/.test(tags.water ?? '')) ||
@@ -24,7 +26,7 @@ function lengthM({ latE7, lngE7 }: LineE7): number {
   return sumM;
 }
 
-/** Draws woods and waterside onto a raster as the extracts are read, so that no outline has to be kept. */
+/** Draws woods, waterside and industry onto a raster as the extracts are read, so that no outline has to be kept. */
 export class LandCover implements OsmConsumer {
   readonly raster = new Raster();
   hasCoastline = false;
@@ -43,11 +45,12 @@ export class LandCover implements OsmConsumer {
   }
 
   wantsArea(tags: Tags): boolean {
-    return isWoods(tags) || isOpenWater(tags);
+    return isWoods(tags) || isWorks(tags) || isOpenWater(tags);
   }
 
   area({ tags, rings }: OsmArea): void {
     if (isWoods(tags)) return this.raster.fill(rings, Cover.woods);
+    if (isWorks(tags)) return this.raster.fill(rings, Cover.works);
     for (const ring of rings) {
       if (lengthM(ring) >= LAKE_SHORE_M) this.raster.trace(ring, SEEN_FROM.lake, Cover.freshWater);
     }

@@ -1,6 +1,6 @@
 import { M_PER_DEG_LAT, mPerDegLng } from '@scenic/core/geo/measure';
 import { E7, LANDMARK_KINDS, type LandmarkKind, NO_HEIGHT, type RoadGraph, SegmentFlag } from '@scenic/router';
-import { type Bend, bendsAmong, type Corner, cornersOf } from './curvature';
+import { type Bend, bendsAmong, type Corner, cornersOf, type PlaneLine } from './curvature';
 import { pointsAlong } from './wholeRoads';
 
 /** Measures along one whole road. Every list of numbers has an entry for each of its segments, in order. */
@@ -8,6 +8,7 @@ export class RoadProfile {
   readonly segments: readonly number[];
   private readonly middleM: number[] = [];
   private readonly points: readonly number[];
+  private readonly line: PlaneLine;
   private readonly corners: readonly Corner[];
 
   constructor(
@@ -22,10 +23,19 @@ export class RoadProfile {
     }
     this.points = pointsAlong(graph, edges);
     const eastScale = mPerDegLng(graph.pointLatE7[this.points[0]] / E7) / E7;
-    this.corners = cornersOf({
+    this.line = {
       eastM: this.points.map((point) => graph.pointLngE7[point] * eastScale),
       northM: this.points.map((point) => (graph.pointLatE7[point] * M_PER_DEG_LAT) / E7),
-    });
+    };
+    this.corners = cornersOf(this.line);
+  }
+
+  /** Corner to corner of the box around it: how far the road gets, however much it winds. */
+  spanM(): number {
+    const { eastM, northM } = this.line;
+    const range = (values: readonly number[]) =>
+      values.reduce((a, b) => Math.max(a, b)) - values.reduce((a, b) => Math.min(a, b));
+    return Math.hypot(range(eastM), range(northM));
   }
 
   /** Each at a point of the graph. */

@@ -1,5 +1,5 @@
 import type { RoadType } from '@scenic/core/routing/options';
-import { RoadClass, type RoadGraph, scenicGrade, SegmentFlag } from '@scenic/router';
+import { isOneWay, RoadClass, type RoadGraph, scenicGrade, SegmentFlag } from '@scenic/router';
 import { ramp, type Surroundings } from './surroundings';
 
 /** A segment's surroundings, and what its road is like for some way before and after it. */
@@ -11,6 +11,8 @@ export interface Setting extends Surroundings {
   /** 1 at a pass or viewpoint, falling to 0 some way along the road. */
   readonly nearPass: number;
   readonly nearViewpoint: number;
+  /** How far the whole road gets. */
+  readonly spanM: number;
 }
 
 /** The chance that at least one of several things pleases: each adds less than the one before. */
@@ -31,19 +33,27 @@ export const viewsOf = (at: Setting): number =>
 
 /** By `RoadClass`. */
 const CLASS_CALM = [0.05, 0.75, 0.95, 1, 1, 0.9, 0.2, 0.1, 0.15, 0.1, 0];
-const CALM = { inTown: 0.55, slowZone: 0.25, trafficLights: 0.5, oneWay: 0.6, rough: 0.7, unpaved: 0.2 };
+const CALM = { inTown: 0.6, atWorks: 0.2, slowZone: 0.35, trafficLights: 0.5, oneWay: 0.75, rough: 0.7, unpaved: 0.2 };
+/** A minor road that gets nowhere is a village street or a yard, and its corners are no pleasure. */
+const LANE_SPAN_M = { street: 100, road: 700 };
+const LIGHTS_SPOIL_M = 200;
 const SLOW_ZONE_KMH = 32;
 
-export function calmOf(graph: RoadGraph, segment: number, town: number, isOneWay: boolean): number {
+export function calmOf(graph: RoadGraph, segment: number, at: Setting): number {
   const { edgeSpeedLimitKmh } = graph;
   const flags = graph.segmentFlags[segment];
   if (flags & SegmentFlag.tunnel) return 0;
   const limitKmh = Math.max(edgeSpeedLimitKmh[2 * segment], edgeSpeedLimitKmh[2 * segment + 1]);
   let calm = CLASS_CALM[flags & SegmentFlag.motorway ? RoadClass.motorway : graph.segmentClass[segment]];
-  calm *= 1 - (1 - CALM.inTown) * town;
+  calm *= 1 - (1 - CALM.inTown) * at.town;
+  calm *= 1 - (1 - CALM.atWorks) * at.works;
+  if (graph.segmentClass[segment] === RoadClass.unclassified)
+    calm *= ramp(at.spanM, LANE_SPAN_M.street, LANE_SPAN_M.road);
   if (limitKmh > 0 && limitKmh <= SLOW_ZONE_KMH) calm *= CALM.slowZone;
-  if (flags & SegmentFlag.trafficLights) calm *= CALM.trafficLights;
-  if (isOneWay) calm *= CALM.oneWay;
+  if (flags & SegmentFlag.trafficLights) {
+    calm *= 1 - (1 - CALM.trafficLights) * Math.min(1, LIGHTS_SPOIL_M / graph.segmentLengthM[segment]);
+  }
+  if (isOneWay(graph, segment)) calm *= CALM.oneWay;
   if (flags & SegmentFlag.rough) calm *= CALM.rough;
   return flags & SegmentFlag.unpaved ? calm * CALM.unpaved : calm;
 }

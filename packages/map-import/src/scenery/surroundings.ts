@@ -10,6 +10,7 @@ export interface Surroundings {
   coast: number;
   woods: number;
   town: number;
+  works: number;
   relief: number;
   altitude: number;
 }
@@ -72,7 +73,7 @@ export function surveyor(graph: RoadGraph, land: LandCover, heightAt: HeightAt):
   const streets = streetRaster(graph);
   return (segment) => {
     const { relief, altitude, seesSea } = terrainAround(graph, segment, heightAt);
-    const around = { water: 0, coast: 0, woods: 0, town: 0, relief, altitude };
+    const around = { water: 0, coast: 0, woods: 0, town: 0, works: 0, relief, altitude };
     // Terrain tiles hold the sea at exactly 0, which finds it in an extract of roads alone.
     const sea = seesSea && !land.hasCoastline ? Cover.coast : 0;
     sample(graph, segment, (latE7, lngE7, share) => {
@@ -80,6 +81,7 @@ export function surveyor(graph: RoadGraph, land: LandCover, heightAt: HeightAt):
       if (cover & (Cover.freshWater | Cover.coast)) around.water += share;
       if (cover & Cover.coast) around.coast += share;
       if (cover & Cover.woods) around.woods += share;
+      if (cover & Cover.works) around.works += share;
       around.town += share * ramp(streets.sumAround(latE7, lngE7, 1) * STREET_UNIT_M, STREETS_M.few, STREETS_M.many);
     });
     const flags = graph.segmentFlags[segment];

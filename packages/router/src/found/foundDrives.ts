@@ -20,8 +20,10 @@ export interface FoundDrive {
 }
 
 /** The mean score that a district's first drive needs, its second, and so on: flat country has a few, the Alps more. */
-const LEAST_SCORES = [35, 40, 45, 55, 70, 90, 110, 130];
+const LEAST_SCORES = [35, 40, 45, 55, 70, 90, 120, 150, 165, 175];
 const SHORTEST_M = 6000;
+/** A new drive begins at least this far from the others. */
+const APART_M = 1000;
 const MOST_TRIES_PER_DISTRICT = 24;
 const LONGEST_SLUG = 50;
 
@@ -62,15 +64,17 @@ export function foundDrives(finder: Pathfinder): FoundDrive[] {
   for (const { segment, district } of seedsOf(trip)) {
     const soFar = districts.get(district) ?? { tries: 0, drives: 0 };
     districts.set(district, soFar);
-    if (taken.has(segment) || soFar.drives === LEAST_SCORES.length || soFar.tries++ >= MOST_TRIES_PER_DISTRICT)
+    if (soFar.drives === LEAST_SCORES.length || soFar.tries === MOST_TRIES_PER_DISTRICT) continue;
+    if (finder.index.near(latLngOnEdge(graph, 2 * segment, 0), APART_M, (other) => taken.has(other)).length > 0)
       continue;
+    soFar.tries++;
     const leg = growDrive(finder, trip, segment, taken);
     if (!leg || repeatedShare(graph, leg) > 0 || firstFault(trip, [leg])) continue;
     const [lengthM, score] = [spendOf(graph, [leg], 'metres'), meanScore(graph, leg)];
     if (lengthM < SHORTEST_M || score < LEAST_SCORES[soFar.drives]) continue;
 
     const directions = directionsOf(trip, leg);
-    const names = namesOf(graph, leg.edges, directions);
+    const names = namesOf(finder, leg.edges, directions);
     const id = names.map((name) => idOf(name, district)).find((candidate) => !drives.has(candidate));
     if (!id) continue;
     const name = names.find((candidate) => !usedNames.has(candidate)) ?? names[0];

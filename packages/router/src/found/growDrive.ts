@@ -27,7 +27,7 @@ function growAtPar(
   par: number,
 ): Leg | undefined {
   const { graph, search } = finder;
-  const taste = new Taste(graph, {});
+  const taste = new Taste(graph, {}, 'journey');
 
   const driven = new Set([seed]);
   const extraCost = (edge: number, from: number) =>

@@ -1,12 +1,15 @@
+import type { LatLng } from '@scenic/core/geo/latLng';
+import { distanceM } from '@scenic/core/geo/measure';
 import type { Directions } from '@scenic/core/routing/directions';
 import { type Landmark, landmarkAt, type LandmarkKind } from '../graph/landmarks';
 import type { RoadGraph } from '../graph/roadGraph';
 import { textAt } from '../graph/texts';
+import type { Pathfinder } from '../search/pathfinder';
 
 const SETTLEMENTS: readonly LandmarkKind[] = ['hamlet', 'village', 'town', 'city'];
-/** A place names an end if it lies within this share of the drive from it. A bigger one wins from further off. */
-const END_SHARE = 0.35;
-const PER_SIZE_M = 1200;
+/** A hamlet names an end from this far away, and a bigger place from further. */
+const PLACE_WITHIN_M = 1500;
+const PER_SIZE_M = 700;
 const LEAST_ROAD_SHARE = 0.2;
 const NAME_LENGTH = { least: 3, most: 80 };
 
@@ -22,13 +25,13 @@ export function settlementOn(graph: RoadGraph, segment: number): Landmark | unde
   return biggest;
 }
 
-function placeAtStart(graph: RoadGraph, segments: readonly number[], withinM: number): string | undefined {
-  let [name, nearestM, alongM] = [undefined as string | undefined, Infinity, 0];
-  for (const segment of segments) {
+function placeNear({ graph, index }: Pathfinder, end: LatLng, besides?: string): string | undefined {
+  let [name, nearestM] = [undefined as string | undefined, PLACE_WITHIN_M];
+  for (const segment of index.segmentsAround(end, 2 * PLACE_WITHIN_M)) {
     const place = settlementOn(graph, segment);
-    const awayM = place ? alongM + place.offM - PER_SIZE_M * sizeOf(place) : Infinity;
-    if (awayM < nearestM) [name, nearestM] = [place?.name, awayM];
-    if ((alongM += graph.segmentLengthM[segment]) > withinM) break;
+    if (!place || place.name === besides) continue;
+    const awayM = distanceM(end, place) - PER_SIZE_M * sizeOf(place);
+    if (awayM < nearestM) [name, nearestM] = [place.name, awayM];
   }
   return name;
 }
@@ -55,10 +58,12 @@ function mainRoads(
  * Names for a drive, the best first, made only of the map's own words so that they suit every language: its highest
  * pass, the places at its ends, its roads, and at last its position.
  */
-export function namesOf(graph: RoadGraph, edges: readonly number[], directions: Directions): string[] {
+export function namesOf(finder: Pathfinder, edges: readonly number[], directions: Directions): string[] {
+  const { graph } = finder;
   const segments = edges.map((edge) => edge >> 1);
   const lengthM = directions.lengthKm * 1000;
-  const [from, to] = [segments, segments.toReversed()].map((way) => placeAtStart(graph, way, END_SHARE * lengthM));
+  const from = placeNear(finder, directions.waypoints[0]);
+  const to = placeNear(finder, directions.waypoints[1], from);
   const roads = mainRoads(
     graph,
     segments,
@@ -69,7 +74,7 @@ export function namesOf(graph: RoadGraph, edges: readonly number[], directions: 
   const [pass] = directions.highlights
     .filter(({ type, name }) => type === 'pass' && name)
     .sort((a, b) => (b.elevationM ?? 0) - (a.elevationM ?? 0));
-  const ends = from && to && from !== to ? `${from} – ${to}` : undefined;
+  const ends = from && to ? `${from} – ${to}` : undefined;
   const place = from ?? to;
   const { lat, lng } = directions.waypoints[0];
   return [
@@ -80,6 +85,6 @@ export function namesOf(graph: RoadGraph, edges: readonly number[], directions: 
     roads.join(' – '),
     place,
     roads[0] && streets[0] && streets[0] !== roads[0] && `${roads[0]} (${streets[0]})`,
-    `${roads[0] ?? ''} (${lat.toFixed(2)}, ${lng.toFixed(2)})`.trim().slice(-NAME_LENGTH.most),
+    `${roads[0] ?? ''} ${Math.abs(lat).toFixed(2)}°${lat < 0 ? 'S' : 'N'} ${Math.abs(lng).toFixed(2)}°${lng < 0 ? 'W' : 'E'}`.trim(),
   ].filter((name): name is string => !!name && name.length >= NAME_LENGTH.least && name.length <= NAME_LENGTH.most);
 }

@@ -1,4 +1,5 @@
 import type { LatLng } from '@scenic/core/geo/latLng';
+import { EdgeFlag } from './attributes';
 import { E7, type RoadGraph, type Zone } from './roadGraph';
 
 export const segmentOf = (edge: number): number => edge >> 1;
@@ -11,6 +12,9 @@ export const edgeLengthM = (graph: RoadGraph, edge: number): number => graph.seg
 export const edgeZone = (graph: RoadGraph, edge: number): Zone => graph.zones[graph.segmentZone[edge >> 1]];
 export const edgeHas = (graph: RoadGraph, edge: number, segmentFlags: number): boolean =>
   (graph.segmentFlags[edge >> 1] & segmentFlags) !== 0;
+
+export const isOneWay = ({ edgeFlags }: RoadGraph, segment: number): boolean =>
+  ((edgeFlags[2 * segment] | edgeFlags[2 * segment + 1]) & EdgeFlag.wrongWay) !== 0;
 
 export const armCount = (graph: RoadGraph, node: number): number =>
   graph.nodeFirstArm[node + 1] - graph.nodeFirstArm[node];

@@ -97,7 +97,7 @@ export function planLoops(roamer: Roamer, tree: WayTree, request: LoopsRequest):
   const [start] = snapWaypoints(finder, [request.start], request);
   const trip = Trip.from(graph, request, start.segment);
   const gauge = request.lengthKm === undefined ? 'seconds' : 'metres';
-  const taste = new Taste(graph, request);
+  const taste = new Taste(graph, request, 'roundTrip');
   for (const leastTier of [Tier.lane, Tier.backStreet]) {
     const outing: Outing = { trip, taste, gauge, leastTier, price: PRICE[gauge], hasFreeEnds: false };
     const plans = findLoops(roamer, tree, outing, start, request).map(({ leg }) => ({

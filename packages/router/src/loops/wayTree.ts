@@ -3,7 +3,7 @@ import { RoadClass } from '../graph/attributes';
 import { E7, type RoadGraph } from '../graph/roadGraph';
 import { Tier } from '../graph/scenery';
 import { isOpenRoad } from '../scenic/legality';
-import { NodeNumbers } from '../scenic/marks';
+import { NodeNumbers } from '../scenic/nodeNumbers';
 import type { Outing } from '../scenic/roamer';
 import { MinHeap } from '../search/minHeap';
 import { profileCosts } from '../search/profiles';

@@ -1,3 +1,6 @@
+import type { RoadGraph } from '../graph/roadGraph';
+import type { Taste } from './taste';
+
 export const Mark = {
   /** On the stretch that is being improved, along the segment's points or against them. */
   along: 1 << 0,
@@ -37,24 +40,13 @@ export class Marks {
   }
 }
 
-/** Numbers a few of the graph's nodes from 0 up. Starting afresh clears nothing. */
-export class NodeNumbers {
-  count = 0;
-  readonly nodes: number[] = [];
-  private readonly nodeNumber: Uint32Array;
+/** Of a road's joy, what is left the second time in one reply; and what a metre costs the second time in one route. */
+const OFFERED_SHARE = 0.25;
+const REPEATED_PER_M = -0.6;
 
-  constructor(nodeCount: number) {
-    this.nodeNumber = new Uint32Array(nodeCount);
-  }
-
-  /** -1 if the node has none. */
-  find(node: number): number {
-    const number = this.nodeNumber[node];
-    return number < this.count && this.nodes[number] === node ? number : -1;
-  }
-
-  add(node: number): number {
-    this.nodes[this.count] = node;
-    return (this.nodeNumber[node] = this.count++);
-  }
+export function markedJoy(graph: RoadGraph, taste: Taste, marks: Marks, segment: number): number {
+  const mark = marks.bits[segment];
+  if (mark & Mark.elsewhere) return REPEATED_PER_M * graph.segmentLengthM[segment];
+  const joy = taste.ofSegment(segment);
+  return mark & Mark.offered ? Math.min(joy, joy * OFFERED_SHARE) : joy;
 }

@@ -6,7 +6,8 @@ import { turnTimeS } from '../rules/turnTime';
 import { grown, MinHeap } from '../search/minHeap';
 import type { EdgePoint } from '../search/path';
 import { isOpenRoad } from './legality';
-import { directionMark, Mark, type Marks, NodeNumbers, ON_STRETCH } from './marks';
+import { directionMark, Mark, markedJoy, type Marks, ON_STRETCH } from './marks';
+import { NodeNumbers } from './nodeNumbers';
 import type { Taste } from './taste';
 
 /** What a route has only so much of. */
@@ -30,9 +31,6 @@ export interface Area {
 export const NONE = -1;
 const NO_WAY = -1;
 const CHOICE = -2;
-/** Of a road's joy, what is left the second time in one reply; and what a metre costs the second time in one route. */
-const OFFERED_SHARE = 0.25;
-const REPEATED_PER_M = -0.6;
 const FIRST_CAPACITY = 1024;
 
 /**
@@ -106,13 +104,6 @@ export class Network {
     edges.push(edge);
   }
 
-  joyOf(segment: number): number {
-    const mark = this.marks.bits[segment];
-    if (mark & Mark.elsewhere) return REPEATED_PER_M * this.graph.segmentLengthM[segment];
-    const joy = this.area.taste.ofSegment(segment);
-    return mark & Mark.offered ? Math.min(joy, joy * OFFERED_SHARE) : joy;
-  }
-
   private joinLinksBefore(link: number): void {
     const { graph, junctions, junctionFirstLink } = this;
     const { trip, taste, gauge, limit, elapsedS } = this.area;
@@ -160,7 +151,7 @@ export class Network {
     for (let edge = lastEdge; ;) {
       if (!isOpenRoad(trip, edge, elapsedS) && !(this.marks.bits[edge >> 1] & directionMark(edge))) return;
       spend += gauge === 'seconds' ? graph.edgeDurationS[edge] : graph.segmentLengthM[edge >> 1];
-      joy += this.joyOf(edge >> 1);
+      joy += markedJoy(graph, taste, this.marks, edge >> 1);
       const back = this.onlyWayOn(edge ^ 1);
       if (back === CHOICE) return void this.addLink(edge, lastEdge, spend, joy, junction);
       if (back === NO_WAY || trip.nextState(back ^ 1, edge, elapsedS) === BANNED) return;

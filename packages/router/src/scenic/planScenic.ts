@@ -21,7 +21,7 @@ export function planScenic(roamer: Roamer, fastest: Plan, request: DirectionsReq
   const secondsOf = (...legs: Leg[]) => spendOf(graph, legs, 'seconds');
   const allowance = 1 + (request.extraTimePct ?? DEFAULT_EXTRA_TIME_PCT) / 100;
   const budgetS = secondsOf(...fastest.path.legs) * allowance - ROUNDING_S;
-  const taste = new Taste(graph, request);
+  const taste = new Taste(graph, request, 'journey');
   const outing: Outing = { trip, taste, gauge: 'seconds', leastTier: Tier.lane, price: PRICE_PER_S, hasFreeEnds: true };
   const rate = (joy: number, spendS: number) => joy - PRICE_PER_S * spendS;
 

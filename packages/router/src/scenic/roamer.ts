@@ -6,8 +6,9 @@ import { HierarchyBound } from '../hierarchy/hierarchyBound';
 import type { Trip } from '../rules/trip';
 import { drivenM, type EdgePoint, type Leg } from '../search/path';
 import type { Pathfinder } from '../search/pathfinder';
+import { doublingBack } from './doublingBack';
 import { firstFault } from './legality';
-import { directionMark, Mark, Marks, ON_STRETCH } from './marks';
+import { directionMark, Mark, markedJoy, Marks, ON_STRETCH } from './marks';
 import { type Area, type Gauge, Network } from './network';
 import { spendOf } from './stretches';
 import { Sweep } from './sweep';
@@ -34,10 +35,12 @@ export interface Wish {
 }
 
 /** Where through roads offer so little choice, a back street may be the only way to a good road. */
-const FEW_LINKS = 600;
+const FEW_LINKS = 1200;
 const BACK_STREETS_WITHIN_M = 350;
-/** The sweep knows of closures only roughly, and nothing of restrictions via ways: a fault is barred and it runs again. */
+/** The sweep knows closures only roughly, and no bans via ways or twin carriageways: it is barred a road and run again. */
 const MOST_TRIES = 3;
+/** Doubling back is put up with only where it leads to a much better road. */
+const DOUBLING_BACK_JOY = -400;
 
 /** Improves routes, a stretch at a time. It keeps its working memory, so each thread needs its own. */
 export class Roamer {
@@ -57,36 +60,52 @@ export class Roamer {
 
   /** The best replacement for one of a route's stretches. It is legal, within the limit, and repeats no other road. */
   improve(outing: Outing, stretches: readonly Leg[], index: number, { limit, rate }: Wish): Leg {
-    const { graph, network, sweep, marks } = this;
+    const { graph, marks } = this;
     const stretch = stretches[index];
     if (stretch.edges.length < 2) return stretch;
     this.mark(outing, stretches, index);
     const area = this.areaOf(outing, stretches, index, limit);
 
-    for (let tries = 0; tries < MOST_TRIES; tries++) {
-      network.cover(area);
-      if (network.linkCount < FEW_LINKS) network.cover({ ...area, leastTier: Tier.backStreet });
-      const asItIs = rate(this.joyOf(outing.taste, stretch), spendOf(graph, [stretch], outing.gauge));
-      const outcomes = sweep.run(limit, outing.price).filter(({ joy, spend }) => rate(joy, spend) > asItIs);
-      if (outcomes.length === 0) break;
-      const edges = sweep.edgesOf(outcomes.reduce((a, b) => (rate(b.joy, b.spend) > rate(a.joy, a.spend) ? b : a)));
-      const atM = (points: readonly EdgePoint[], end?: number) => points.find(({ edge }) => edge === end)!.atM;
-      const better = { edges, startM: atM(area.from, edges[0]), endM: atM(area.to, edges.at(-1)) };
+    const isChosen = (edge: number) => !(marks.bits[edge >> 1] & ON_STRETCH);
+    let best = stretch;
+    let bestRating = rate(this.joyOf(outing.taste, stretch), spendOf(graph, [stretch], outing.gauge));
 
-      const fault = firstFault(outing.trip, stretches.with(index, better));
-      if (!fault) return spendOf(graph, [better], outing.gauge) <= limit ? better : stretch;
-      const upToFault = fault.leg === index ? edges.slice(0, fault.index + 1) : edges;
-      const culprit = upToFault.findLast((edge) => !(marks.bits[edge >> 1] & ON_STRETCH));
+    for (let tries = 0; tries < MOST_TRIES; tries++) {
+      const found = this.bestIn(area, outing.price, rate);
+      if (!found || found.rating <= bestRating) break;
+      const { edges } = found.leg;
+      const fault = firstFault(outing.trip, stretches.with(index, found.leg));
+      const culprit = fault
+        ? edges.slice(0, fault.leg === index ? fault.index + 1 : undefined).findLast(isChosen)
+        : doublingBack(graph, edges, isChosen);
+      const rating = found.rating + (culprit === undefined ? 0 : DOUBLING_BACK_JOY);
+      const isSound = !fault && spendOf(graph, [found.leg], outing.gauge) <= limit;
+      if (isSound && rating > bestRating) [best, bestRating] = [found.leg, rating];
       if (culprit === undefined) break;
       marks.set(culprit >> 1, Mark.barred);
     }
-    return stretch;
+    return best;
+  }
+
+  private bestIn(area: Area, price: number, rate: Wish['rate']): { leg: Leg; rating: number } | undefined {
+    const { network, sweep } = this;
+    network.cover(area);
+    if (network.linkCount < FEW_LINKS) network.cover({ ...area, leastTier: Tier.backStreet });
+    const outcomes = sweep.run(area.limit, price);
+    if (outcomes.length === 0) return undefined;
+    const best = outcomes.reduce((a, b) => (rate(b.joy, b.spend) > rate(a.joy, a.spend) ? b : a));
+    const edges = sweep.edgesOf(best);
+    const atM = (points: readonly EdgePoint[], end?: number) => points.find(({ edge }) => edge === end)!.atM;
+    const leg = { edges, startM: atM(area.from, edges[0]), endM: atM(area.to, edges.at(-1)) };
+    return { leg, rating: rate(best.joy, best.spend) };
   }
 
   /** As the network counts it. */
   private joyOf(taste: Taste, stretch: Leg): number {
     let joy = taste.ofLeg(stretch);
-    for (const edge of stretch.edges.slice(1, -1)) joy += this.network.joyOf(edge >> 1) - taste.ofSegment(edge >> 1);
+    for (const edge of stretch.edges.slice(1, -1)) {
+      joy += markedJoy(this.graph, taste, this.marks, edge >> 1) - taste.ofSegment(edge >> 1);
+    }
     return joy;
   }
 

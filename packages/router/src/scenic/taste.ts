@@ -1,6 +1,6 @@
 import type { DrivingStyle, RoadType, RoutingOptions } from '@scenic/core/routing/options';
 import { RoadClass, SegmentFlag } from '../graph/attributes';
-import { armCount, turnBetweenDeg } from '../graph/edges';
+import { armCount, isOneWay, turnBetweenDeg } from '../graph/edges';
 import type { RoadGraph } from '../graph/roadGraph';
 import { FULL_SHARE, ROAD_TYPE_BIT } from '../graph/scenery';
 import { drivenM, type Leg } from '../search/path';
@@ -17,41 +17,54 @@ interface Weights {
 }
 
 const WEIGHTS: Record<DrivingStyle | 'unstated', Weights> = {
-  spirited: { bend: 1, views: 0.08, hardBend: 0, narrowLane: 0, turn: -42 },
+  spirited: { bend: 1, views: 0.05, hardBend: 0, narrowLane: 0, turn: -33 },
   unstated: { bend: 0.7, views: 0.3, hardBend: 0, narrowLane: -0.01, turn: -60 },
   relaxed: { bend: 0.25, views: 0.5, hardBend: -0.6, narrowLane: -0.04, turn: -80 },
 };
 const EASY_TWIST = 0.45;
-const PER_M = { preferred: 0.45, motorway: -0.03, town: -0.03, tunnel: -0.05, backStreet: -0.1 };
+const PREFERRED_PER_M = 0.45;
+
+/** What a metre of each costs, and a factor on turns. A round trip has nowhere to be, so it puts up with less. */
+const DISLIKES = {
+  journey: { motorway: -0.03, town: -0.03, tunnel: -0.12, backStreet: -0.1, turns: 1 },
+  roundTrip: { motorway: -0.3, town: -0.08, tunnel: -0.3, backStreet: -0.3, turns: 2.5 },
+};
+/** Leaving a main road for a lane or a street counts as this many turns. */
+const ONTO_LESSER_ROAD = 2;
 const TURN_DEG = { slight: 22, plain: 40, sharp: 125 };
 
 /** What one driver makes of each road and each turn. */
 export class Taste {
   private readonly weights: Weights;
+  private readonly dislikes: (typeof DISLIKES)['journey'];
   private readonly preferredTypes: number;
 
   constructor(
     private readonly graph: RoadGraph,
     { drivingStyle, roadPrefs = [] }: Pick<RoutingOptions, 'drivingStyle' | 'roadPrefs'>,
+    purpose: keyof typeof DISLIKES,
   ) {
+    this.dislikes = DISLIKES[purpose];
     this.weights = WEIGHTS[drivingStyle ?? 'unstated'];
     this.preferredTypes = roadPrefs.reduce((bits: number, type: RoadType) => bits | ROAD_TYPE_BIT[type], 0);
   }
 
   ofSegment(segment: number): number {
-    const { graph, weights } = this;
+    const { graph, weights, dislikes } = this;
     const lengthM = graph.segmentLengthM[segment];
     const roadClass = graph.segmentClass[segment];
     const flags = graph.segmentFlags[segment];
-    if (flags & SegmentFlag.motorway) return PER_M.motorway * lengthM;
-    if (flags & SegmentFlag.tunnel) return PER_M.tunnel * lengthM;
-    if (roadClass >= RoadClass.residential) return PER_M.backStreet * lengthM;
+    if (flags & SegmentFlag.tunnel) return dislikes.tunnel * lengthM;
+    const isDualCarriageway =
+      roadClass === RoadClass.trunk && !(flags & SegmentFlag.builtUp) && isOneWay(graph, segment);
+    if (flags & SegmentFlag.motorway || isDualCarriageway) return dislikes.motorway * lengthM;
+    if (roadClass >= RoadClass.residential) return dislikes.backStreet * lengthM;
 
     const bendM = graph.segmentBendM[segment];
     let pleasing = weights.bend * bendM + (weights.views * lengthM * graph.segmentViews[segment]) / FULL_SHARE;
-    if (graph.segmentRoadTypes[segment] & this.preferredTypes) pleasing += PER_M.preferred * lengthM;
+    if (graph.segmentRoadTypes[segment] & this.preferredTypes) pleasing += PREFERRED_PER_M * lengthM;
     else if (bendM > EASY_TWIST * lengthM) pleasing += weights.hardBend * (bendM - EASY_TWIST * lengthM);
-    const tiring = PER_M.town * graph.segmentTown[segment];
+    const tiring = dislikes.town * graph.segmentTown[segment];
     const narrow = roadClass === RoadClass.unclassified ? weights.narrowLane : 0;
     return (pleasing * graph.segmentCalm[segment] + tiring * lengthM) / FULL_SHARE + narrow * lengthM;
   }
@@ -59,7 +72,7 @@ export class Taste {
   ofTurn(from: number, to: number): number {
     const { graph } = this;
     const { segmentFlags, segmentClass, segmentName, segmentRef } = graph;
-    const { turn } = this.weights;
+    const turn = this.weights.turn * this.dislikes.turns;
     const a = from >> 1;
     const b = to >> 1;
     if (segmentFlags[a] & SegmentFlag.roundabout) return 0;
@@ -67,6 +80,8 @@ export class Taste {
     const turnDeg = Math.abs(turnBetweenDeg(graph, from, to));
     if (turnDeg < TURN_DEG.slight || armCount(graph, graph.edgeToNode[from]) < 3) return 0;
     if (turnDeg > TURN_DEG.sharp) return 2 * turn;
+    if (segmentClass[b] >= RoadClass.unclassified && segmentClass[a] < RoadClass.unclassified)
+      return ONTO_LESSER_ROAD * turn;
     const isSameRoad =
       segmentClass[a] === segmentClass[b] && segmentRef[a] === segmentRef[b] && segmentName[a] === segmentName[b];
     return (turnDeg < TURN_DEG.plain ? turn / 2 : turn) * (isSameRoad ? 0.5 : 1);
