@@ -43,11 +43,10 @@ export function fillAttributes(graph: RoadGraph, roads: RoadCollector, topology:
   const labels = roads.lineLabels.values;
   for (let segment = 0; segment < graph.segmentCount; segment++) {
     const line = topology.segmentLine[segment];
-    const { roadClass, flags, lanes, directions } = roads.roadKinds.values[roads.lineKind.values[line]] as RoadKind;
+    const { roadClass, flags, directions } = roads.roadKinds.values[roads.lineKind.values[line]] as RoadKind;
     const firstLabel = line * LABELS.count;
     graph.segmentClass[segment] = roadClass;
     graph.segmentFlags[segment] = flags;
-    graph.segmentLanes[segment] = lanes;
     graph.segmentName[segment] = labels[firstLabel + LABELS.name];
     graph.segmentRef[segment] = labels[firstLabel + LABELS.ref];
 

@@ -34,7 +34,7 @@ function textColumns(texts: readonly string[]): Pick<GraphColumns, 'textFirstUni
 
 /** A graph with its junctions joined up, and every other column zeroed. */
 function blankGraph(topology: Topology): RoadGraph {
-  const { nodeCount, edgeToNode, nodeFirstArc, arcToNode, segmentFirstVertex, segmentLastVertex } = topology;
+  const { nodeCount, edgeToNode, segmentFirstVertex, segmentLastVertex } = topology;
   const [edge, segmentCount] = [edgeToNode.length, segmentFirstVertex.length];
   const segmentFirstPoint = new Uint32Array(segmentCount + 1);
   segmentFirstVertex.forEach((first, i) => {
@@ -46,7 +46,7 @@ function blankGraph(topology: Topology): RoadGraph {
   const arms = groupBy(edge, nodeCount, (leaving) => edgeToNode[leaving ^ 1]);
   return {
     ...(Object.fromEntries(columns) as GraphColumns),
-    ...{ edgeToNode, nodeFirstArc, arcToNode, segmentFirstPoint, nodeFirstArm: arms.first, armEdge: arms.items },
+    ...{ edgeToNode, segmentFirstPoint, nodeFirstArm: arms.first, armEdge: arms.items },
     ...{ nodeCount, segmentCount, stateCount: edge, bounds: [0, 0, 0, 0], zones: [], schedules: [] },
   };
 }
@@ -69,7 +69,7 @@ export function buildGraph(roads: RoadCollector, { heightAt, addScenery, onProgr
 
   addScenery(graph);
   onProgress?.(DONE.scenery);
-  addCostProfiles(graph);
+  addCostProfiles(graph, topology);
   onProgress?.(1);
   return graph;
 }

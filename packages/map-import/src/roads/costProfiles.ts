@@ -1,5 +1,6 @@
 import { VEHICLES } from '@scenic/core/routing/options';
 import { COST_PROFILES, type Ladder, PROFILE_NAMES, type RoadGraph, STORED_BOUNDS, Trip } from '@scenic/router';
+import type { Hierarchy } from './hierarchy/contract';
 import { customise } from './hierarchy/customise';
 
 /** Lays the ladders end to end, as `profileCosts` expects them. */
@@ -17,7 +18,7 @@ function ladderColumns(ladders: readonly Ladder[], nodeCount: number) {
 }
 
 /** Adds the costs of every profile: on the edges, and on the hierarchy as a bound for any vehicle on any day. */
-export function addCostProfiles(graph: RoadGraph): void {
+export function addCostProfiles(graph: RoadGraph, hierarchy: Hierarchy): void {
   const edgeCount = graph.edgeToNode.length;
   const profileEdgeCost = new Float32Array(PROFILE_NAMES.length * edgeCount);
   const edgeCosts = PROFILE_NAMES.map((profile, index) => {
@@ -28,7 +29,7 @@ export function addCostProfiles(graph: RoadGraph): void {
   });
   const ladders = STORED_BOUNDS.flatMap(({ profile, avoid }) => {
     const trips = VEHICLES.map((vehicle) => new Trip(graph, { vehicle, avoid }, null));
-    const { up, down } = customise(graph, trips, edgeCosts[PROFILE_NAMES.indexOf(profile)]);
+    const { up, down } = customise(graph, hierarchy, trips, edgeCosts[PROFILE_NAMES.indexOf(profile)]);
     return [up, down];
   });
   Object.assign(graph, { profileEdgeCost, ...ladderColumns(ladders, graph.nodeCount) } satisfies Partial<RoadGraph>);

@@ -32,11 +32,6 @@ export const nodeLatLng = (graph: RoadGraph, node: number): LatLng => ({
   lng: graph.nodeLngE7[node] / E7,
 });
 
-export const pointLatLng = (graph: RoadGraph, point: number): LatLng => ({
-  lat: graph.pointLatE7[point] / E7,
-  lng: graph.pointLngE7[point] / E7,
-});
-
 /** The place `atM` from the start of an edge. */
 export function latLngOnEdge(graph: RoadGraph, edge: number, atM: number): LatLng {
   const { pointAlongM, pointLatE7, pointLngE7, segmentFirstPoint } = graph;

@@ -22,8 +22,6 @@ export const COLUMNS = {
   /** Indexes of texts; 0 is the empty text. Several road numbers are joined by `;`. */
   segmentName: ['segment', Uint32Array],
   segmentRef: ['segment', Uint32Array],
-  /** Lanes in both directions together; 0 where the map does not say. */
-  segmentLanes: ['segment', Uint8Array],
   segmentZone: ['segment', Uint16Array],
   segmentFirstPoint: ['other', Uint32Array],
   segmentFirstLandmark: ['other', Uint32Array],
@@ -72,10 +70,7 @@ export const COLUMNS = {
   textFirstUnit: ['other', Uint32Array],
   textUnits: ['other', Uint16Array],
 
-  /** The contraction hierarchy. Nodes are numbered by rank, and arcs lead upward in ascending order. */
-  nodeFirstArc: ['other', Uint32Array],
-  arcToNode: ['other', Uint32Array],
-  /** The edge costs of each profile in turn, and two ladders for each stored bound; see `search/profiles.ts`. */
+  /** Each profile's edge costs, then two ladders for each stored bound. Nodes are numbered by rank; see `search/profiles.ts`. */
   profileEdgeCost: ['other', Float32Array],
   ladderFirstRung: ['other', Uint32Array],
   rungToNode: ['other', Uint32Array],

@@ -31,7 +31,7 @@ export interface Schedule {
 }
 
 export const MINUTES_PER_DAY = 1440;
-export const MS_PER_MINUTE = 60_000;
+const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 const FIRST_FULL_DATE = 10_000;
 

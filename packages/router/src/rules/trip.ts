@@ -7,7 +7,7 @@ import { departureMs, toLocalMs } from './localTime';
 import { AVOIDED, entryCost, runningFactor } from './reluctance';
 import { ruleAt, type Schedule } from './schedule';
 
-export const AVOIDABLE_FLAG: Record<Avoidable, number> = {
+const AVOIDABLE_FLAG: Record<Avoidable, number> = {
   motorways: SegmentFlag.motorway,
   tolls: SegmentFlag.toll,
   ferries: SegmentFlag.ferry,

@@ -7,7 +7,7 @@ import { scenicCostFactor } from '../scenic/scenicCost';
 export type CostFactor = (graph: RoadGraph, edge: number) => number;
 
 /** Back streets and car parks are for getting somewhere in them, not for cutting corners. */
-export const throughTrafficFactor: CostFactor = ({ segmentClass, segmentFlags }, edge) => {
+const throughTrafficFactor: CostFactor = ({ segmentClass, segmentFlags }, edge) => {
   if (segmentFlags[edge >> 1] & SegmentFlag.driveway) return 3;
   const roadClass = segmentClass[edge >> 1];
   if (roadClass === RoadClass.ferry || roadClass < RoadClass.residential) return 1;

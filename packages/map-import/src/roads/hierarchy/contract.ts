@@ -1,7 +1,9 @@
 import { Growing } from '../growing';
 import type { Adjacency } from './adjacency';
 
+/** Arcs lead from each node to higher ones, in ascending order. */
 export interface Hierarchy {
+  readonly nodeCount: number;
   readonly nodeFirstArc: Uint32Array;
   readonly arcToNode: Uint32Array;
 }
@@ -33,5 +35,5 @@ export function contract({ first, neighbours }: Adjacency): Hierarchy {
     nextSibling[node] = firstChild[parent];
     firstChild[parent] = node;
   }
-  return { nodeFirstArc, arcToNode: arcs.values.slice(0, arcs.length) };
+  return { nodeCount, nodeFirstArc, arcToNode: arcs.values.slice(0, arcs.length) };
 }

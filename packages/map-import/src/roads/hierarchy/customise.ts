@@ -1,4 +1,5 @@
 import type { Ladder, ProfileCosts, RoadGraph, Trip } from '@scenic/router';
+import type { Hierarchy } from './contract';
 
 /** For each arc of the hierarchy, the cost along it and against it. */
 interface ArcCosts {
@@ -10,8 +11,12 @@ interface ArcCosts {
 const CLEARLY_CHEAPER = 0.9999;
 
 /** Gives each arc the least that any of the trips pays for a road between its ends. */
-function priceRoads(graph: RoadGraph, trips: readonly Trip[], edgeCost: Float32Array): ArcCosts {
-  const { edgeToNode, nodeFirstArc, arcToNode } = graph;
+function priceRoads(
+  { edgeToNode }: RoadGraph,
+  { nodeFirstArc, arcToNode }: Hierarchy,
+  trips: readonly Trip[],
+  edgeCost: Float32Array,
+): ArcCosts {
   const [up, down] = [0, 1].map(() => new Float32Array(arcToNode.length).fill(Infinity));
   for (let edge = 0; edge < edgeToNode.length; edge++) {
     const from = edgeToNode[edge ^ 1];
@@ -26,7 +31,7 @@ function priceRoads(graph: RoadGraph, trips: readonly Trip[], edgeCost: Float32A
 }
 
 /** From the bottom up, lets the arc between each two higher neighbours of a node go through that node. */
-function priceShortcuts({ nodeCount, nodeFirstArc, arcToNode }: RoadGraph, { up, down }: ArcCosts): void {
+function priceShortcuts({ nodeCount, nodeFirstArc, arcToNode }: Hierarchy, { up, down }: ArcCosts): void {
   for (let node = 0; node < nodeCount; node++) {
     for (let lower = nodeFirstArc[node], end = nodeFirstArc[node + 1]; lower < end; lower++) {
       let across = nodeFirstArc[arcToNode[lower]];
@@ -40,7 +45,7 @@ function priceShortcuts({ nodeCount, nodeFirstArc, arcToNode }: RoadGraph, { up,
 }
 
 /** From the top down, lets each arc go round by way of higher nodes too, which gives the true cost between its ends. */
-function trueCosts({ nodeCount, nodeFirstArc, arcToNode }: RoadGraph, costs: ArcCosts): ArcCosts {
+function trueCosts({ nodeCount, nodeFirstArc, arcToNode }: Hierarchy, costs: ArcCosts): ArcCosts {
   const [up, down] = [costs.up.slice(), costs.down.slice()];
   for (let node = nodeCount - 1; node >= 0; node--) {
     for (let lower = nodeFirstArc[node], end = nodeFirstArc[node + 1]; lower < end; lower++) {
@@ -59,7 +64,7 @@ function trueCosts({ nodeCount, nodeFirstArc, arcToNode }: RoadGraph, costs: Arc
 
 /** Keeps the arcs that a cheapest way can use. A search then looks at fewer than half as many. */
 function ladderOf(
-  { nodeCount, nodeFirstArc, arcToNode }: RoadGraph,
+  { nodeCount, nodeFirstArc, arcToNode }: Hierarchy,
   cost: Float32Array,
   trueCost: Float32Array,
 ): Ladder {
@@ -79,9 +84,14 @@ function ladderOf(
 }
 
 /** Fits the hierarchy to some edge costs, as a bound for each of the trips. They must have no date. */
-export function customise(graph: RoadGraph, trips: readonly Trip[], edgeCost: Float32Array): ProfileCosts {
-  const costs = priceRoads(graph, trips, edgeCost);
-  priceShortcuts(graph, costs);
-  const { up, down } = trueCosts(graph, costs);
-  return { edgeCost, up: ladderOf(graph, costs.up, up), down: ladderOf(graph, costs.down, down) };
+export function customise(
+  graph: RoadGraph,
+  hierarchy: Hierarchy,
+  trips: readonly Trip[],
+  edgeCost: Float32Array,
+): ProfileCosts {
+  const costs = priceRoads(graph, hierarchy, trips, edgeCost);
+  priceShortcuts(hierarchy, costs);
+  const { up, down } = trueCosts(hierarchy, costs);
+  return { edgeCost, up: ladderOf(hierarchy, costs.up, up), down: ladderOf(hierarchy, costs.down, down) };
 }

@@ -18,13 +18,11 @@ export interface RoadDirection extends Permission {
 export interface RoadKind {
   readonly roadClass: RoadClass;
   readonly flags: number;
-  readonly lanes: number;
   /** Along the way, then against it. */
   readonly directions: readonly RoadDirection[];
 }
 
 const DIRECTIONS: Direction[] = ['forward', 'backward'];
-const MAX_LANES = 20;
 
 function usualAccess(tags: Tags, roadClass: RoadClass, flags: number): Access {
   // Most ferries on the map carry only people, and those for vehicles say so or name the road that they continue.
@@ -56,13 +54,7 @@ export function roadKindOf(tags: Tags): RoadKind | undefined {
     cruiseKmh: cruiseKmh(tags, roadClass, flags, limitsKmh[i]),
   }));
   if (roadClass >= RoadClass.service && directions.every(({ atBest }) => atBest === CLOSED_TO_ALL)) return undefined;
-  const lanes = Number(tags.lanes);
-  return {
-    roadClass,
-    flags,
-    lanes: Number.isInteger(lanes) && lanes > 0 && lanes <= MAX_LANES ? lanes : 0,
-    directions,
-  };
+  return { roadClass, flags, directions };
 }
 
 const DRIVING_KEY =
