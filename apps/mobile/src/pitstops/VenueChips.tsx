@@ -1,3 +1,4 @@
+import { VENUE_KINDS } from '@scenic/core/places/place';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useState } from 'react';
@@ -41,7 +42,7 @@ export function VenueChips({ filters, onChange }: VenueChipsProps): ReactNode {
         selected={filters.near !== undefined || locating.isPending}
         onPress={() => (filters.near ? onChange({ near: undefined }) : locating.mutate())}
       />
-      {(['pub', 'pitstop'] as const).map((kind) => (
+      {VENUE_KINDS.map((kind) => (
         <Chip
           key={kind}
           icon={venueIcon(kind)}

@@ -112,10 +112,12 @@ export const MAP_PERKS = [
 ] as const;
 export type MapPerk = (typeof MAP_PERKS)[number];
 
+export const VENUE_KINDS = ['pub', 'pitstop'] as const;
+
 export const VenueSchema = v.object({
   id: v.string(),
   name: v.string(),
-  kind: v.picklist(['pitstop', 'pub']),
+  kind: v.picklist(VENUE_KINDS),
   /** `map`: proposed by an import, with only what the map states. */
   source: v.picklist(['curated', 'map']),
   country: v.nullable(CountryCodeSchema),

@@ -2,7 +2,7 @@ import type { LatLng } from '@scenic/core/geo/latLng';
 import type { MapPerk, PlaceKind, Venue } from '@scenic/core/places/place';
 import type { Language } from '@scenic/core/profile/settings';
 
-/** Raise it when the rows change, so that stored maps are imported again. */
+/** Raise it when the rows, or the terms that the server indexes them by, change, so that stored maps are imported again. */
 export const PLACES_FORMAT_VERSION = 1;
 
 /** Files of JSON lines in a build's folder. */

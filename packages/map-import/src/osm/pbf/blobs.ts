@@ -38,7 +38,7 @@ function wrongKind(file: string, fd: number): Error {
   if (/<!doctype html|<html/i.test(start)) return badFile(file, 'is a web page, not a map: its download failed.');
   if (/<\?xml|<osm/.test(start)) return badFile(file, `is XML, not an OSM PBF file. ${REWRITE}`);
   if (/^(PK|BZh|\u001f\u008b)/.test(start))
-    return badFile(file, 'is an archive, not an OSM PBF file. Unpack it first.'); // eslint-disable-line no-control-regex
+    return badFile(file, 'is an archive, not an OSM PBF file. Unpack it first.');
   return badFile(file, 'is not an OSM PBF file.');
 }
 
