@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Profile, ProfileChange } from '@scenic/core/profile/profile';
 import { DEFAULT_SETTINGS } from '@scenic/core/profile/settings';
 import type { Selectable } from 'kysely';
+import { handOverClubs } from '../clubs/clubs';
 import type { Db } from '../db/schema';
 import { accountIsGone, asUser } from './asUser';
 import { checkHome } from './regions';
@@ -47,5 +48,8 @@ export function updateProfile(db: Db, userId: string, change: ProfileChange): Pr
 
 /** Everything that a user owns refers to their row with `on delete cascade`. */
 export async function deleteAccount(db: Db, userId: string): Promise<void> {
-  await db.deleteFrom('users').where('id', '=', userId).execute();
+  await asUser(db, userId, async (transaction) => {
+    await handOverClubs(transaction, userId);
+    await transaction.deleteFrom('users').where('id', '=', userId).execute();
+  });
 }

@@ -1,4 +1,5 @@
 import { accountsMigration } from '../accounts/tables';
+import { clubsMigration } from '../clubs/tables';
 import { commentsMigration } from '../comments/tables';
 import { libraryMigration } from '../library/tables';
 import { notificationsMigration } from '../notifications/tables';
@@ -29,6 +30,7 @@ export const MIGRATIONS: Migration[] = [
   opinionsMigration,
   notificationsMigration,
   commentsMigration,
+  clubsMigration,
   placesMigration,
   routesMigration,
 ];

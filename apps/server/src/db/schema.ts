@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
+import type { ClubTables } from '../clubs/tables';
 import type { CommentTables } from '../comments/tables';
 import type { LibraryTables } from '../library/tables';
 import type { NotificationTables } from '../notifications/tables';
@@ -17,6 +18,7 @@ export type Database = MapTables &
   LibraryTables &
   NotificationTables &
   OpinionTables &
+  ClubTables &
   CommentTables &
   FlagTables;
 

@@ -1,4 +1,5 @@
 import { authHandlers, profileHandlers } from '../accounts/http';
+import { clubsHandlers } from '../clubs/http';
 import { commentsHandlers } from '../comments/http';
 import { crashesHandler } from '../crashes/http';
 import { flagsHandler } from '../flags/http';
@@ -20,6 +21,7 @@ export const handlers = {
   library: libraryHandlers,
   notifications: notificationsHandlers,
   opinions: opinionsHandlers,
+  clubs: clubsHandlers,
   comments: commentsHandlers,
   suggestions: suggestionsHandler,
   flags: flagsHandler,

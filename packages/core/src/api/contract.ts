@@ -1,4 +1,5 @@
 import { authContract, profileContract } from '../accounts/contract';
+import { clubsContract } from '../clubs/contract';
 import { commentsContract } from '../comments/contract';
 import { crashesContract } from '../crashes/contract';
 import { flagsContract } from '../flags/contract';
@@ -20,6 +21,7 @@ export const contract = {
   library: libraryContract,
   notifications: notificationsContract,
   opinions: opinionsContract,
+  clubs: clubsContract,
   comments: commentsContract,
   suggestions: suggestionsContract,
   flags: flagsContract,
