@@ -1,10 +1,10 @@
-import './plurals';
 import { CountryCodeSchema } from '@scenic/core/geo/country';
 import type { Language, Settings } from '@scenic/core/profile/settings';
 import { getLocales } from 'react-native-localize';
 import * as v from 'valibot';
 import { useSettings } from '../settings/settingsStore';
 import { createFormat, type Format } from './format';
+import { declareLanguage } from './host';
 import { createTranslator } from './translator';
 
 const HOME_COUNTRY: Record<Language, string> = { en: 'GB', fr: 'FR', de: 'DE', es: 'ES', it: 'IT', nl: 'NL', pt: 'PT' };
@@ -19,6 +19,9 @@ export function localeOf(language: Language): string {
 
 /** For code outside components. Components use `useTranslation`. */
 export const i18n = createTranslator(localeOf(useSettings.getState().language));
+
+declareLanguage(i18n.language);
+i18n.on('languageChanged', declareLanguage);
 
 useSettings.subscribe(({ language }, before) => {
   if (language !== before.language) void i18n.changeLanguage(localeOf(language));

@@ -3,6 +3,7 @@ import comments from '../comments/strings';
 import device from '../device/strings';
 import discover from '../discover/strings';
 import library from '../library/strings';
+import notifications from '../notifications/strings';
 import opinions from '../opinions/strings';
 import pitstops from '../pitstops/strings';
 import places from '../places/strings';
@@ -22,6 +23,7 @@ export const FEATURE_STRINGS = {
   device,
   discover,
   library,
+  notifications,
   opinions,
   pitstops,
   places,

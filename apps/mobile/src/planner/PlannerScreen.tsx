@@ -18,6 +18,7 @@ import { SheetScroll } from '../ui/SheetScroll';
 import { useFileImport, useImportedFile } from './importedFile';
 import { ImportedHeading, MatchReport } from './ImportedView';
 import { ImportStatus } from './ImportStatus';
+import type { Plan } from './plan';
 import { PlanEditor } from './PlanEditor';
 import { PlannerMap } from './PlannerMap';
 import { planOptions } from './planRequest';
@@ -37,7 +38,9 @@ export function PlannerScreen(): ReactNode {
   const fileImport = useFileImport();
   const cursor = useCursor();
   const canUndo = useCanUndo();
-  const [tapped, setTapped] = useState<Tapped | null>(null);
+  // A tap belongs to the plan that it was made on: after any edit, its question is out of date.
+  const [tap, setTap] = useState<{ plan: Plan; tapped: Tapped } | null>(null);
+  const tapped = tap?.plan === plan ? tap.tapped : null;
   const [isReordering, setReordering] = useState(false);
 
   const name = imported?.name ?? planName;
@@ -49,7 +52,7 @@ export function PlannerScreen(): ReactNode {
   }
 
   const controls = tapped ? (
-    <TapMenu tapped={tapped} onClose={() => setTapped(null)} />
+    <TapMenu tapped={tapped} onClose={() => setTap(null)} />
   ) : (
     canUndo && <IconButton kind="floating" icon={Undo2} label={t('common.undo')} onPress={undoEdit} />
   );
@@ -63,7 +66,7 @@ export function PlannerScreen(): ReactNode {
           tapped={tapped}
           cursor={cursor}
           insets={insets}
-          onTap={setTapped}
+          onTap={(what) => setTap({ plan, tapped: what })}
         />
       )}
       controls={

@@ -12,6 +12,7 @@ import { failureOf } from '../api/failure';
 import { send } from '../api/send';
 import { serverUrl } from '../api/serverUrl';
 import type { PickedFile } from '../device/fileTypes';
+import { useSettings } from '../settings/settingsStore';
 import { createKeptStore } from '../storage/keptStore';
 
 /** A large file on a weak signal needs more than the usual ten seconds. */
@@ -29,7 +30,7 @@ export const closeImportedFile = (): void => useImportedFile.setState({ route: n
 
 async function upload(file: PickedFile): Promise<ImportedRoute> {
   if (file.size > MAX_ROUTE_FILE_BYTES) throw new Refusal('PAYLOAD_TOO_LARGE', 'The file is too large');
-  const reply = await send(`${serverUrl}/gpx`, {
+  const reply = await send(`${serverUrl}/gpx?vehicle=${useSettings.getState().vehicleType}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/octet-stream' },
     body: await file.read(),

@@ -1,5 +1,6 @@
 import { type Directions, DirectionsSchema } from '@scenic/core/routing/directions';
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import * as v from 'valibot';
 import { api, queries } from '../api/client';
 import { queryClient } from '../api/connection';
@@ -57,14 +58,18 @@ export function usePlannedRoutes(): PlannedRoutes {
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['plannedRoutes', requestText],
-    enabled: request !== null,
     structuralSharing: false,
-    async queryFn({ signal }) {
-      const answer = { request: requestText, mode: plan.mode, routes: await fetchRoutes(request!, signal) };
-      useLastAnswer.setState(answer);
-      return answer;
-    },
+    queryFn: request
+      ? async ({ signal }): Promise<Answer> => ({
+          request: requestText,
+          mode: request.mode,
+          routes: await fetchRoutes(request, signal),
+        })
+      : skipToken,
   });
+  useEffect(() => {
+    if (data) useLastAnswer.setState(data);
+  }, [data]);
 
   // A plan that cannot be driven must not show a line. Any other failure leaves the last one standing.
   const answer = request && !isImpossible(error) ? (data ?? last) : undefined;

@@ -4,7 +4,7 @@ import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 
-export function Skeleton({ width = '100%', height }: { width?: DimensionValue; height: number }): ReactNode {
+export function Skeleton({ width = '100%', height }: { width?: DimensionValue; height: DimensionValue }): ReactNode {
   const { colors } = useTheme();
   return <View style={{ width, height, borderRadius: radius.plate, backgroundColor: colors.wash }} />;
 }

@@ -1,6 +1,7 @@
 import { lazy, type ReactNode, Suspense } from 'react';
 import { webAppUrl } from '../../api/serverUrl';
 import { ErrorBoundary } from '../../ui/ErrorBoundary';
+import { Skeleton } from '../../ui/Skeleton';
 import type { PlotProps } from './ProfilePlot';
 
 // Skia is 8 MB of WebAssembly, so it loads with the first chart. It must be running before the chart's code is.
@@ -14,7 +15,7 @@ const LazyPlot = lazy(async () => {
 export function Plot(props: PlotProps): ReactNode {
   return (
     <ErrorBoundary fallback={<></>}>
-      <Suspense>
+      <Suspense fallback={<Skeleton height="100%" />}>
         <LazyPlot {...props} />
       </Suspense>
     </ErrorBoundary>
