@@ -176,15 +176,15 @@ describeInBrowser('accounts', () => {
 
   test('a flag that is off hides the pitstop guide, also while the server cannot be asked', async () => {
     const { page, open } = await givenPhone();
-    const tab = (name: string) => page.getByRole('tab', { name });
+    const link = (name: string) => page.getByRole('button', { name, exact: true });
     const flags = { treasureHunts: true, pitstopGuide: false, crashReports: false };
     await page.route('**/flags', (route) => route.fulfill({ json: flags }));
-    await open('profile');
-    await tab('Profile').click();
-    await tab('Pitstops').waitFor({ state: 'detached' });
+    await open();
+    await link('Suggestions').hover();
+    await link('Pitstops').waitFor({ state: 'detached' });
     await page.route('**/flags', (route) => route.abort());
     await page.reload();
-    await tab('Profile').waitFor();
-    expect(await tab('Pitstops').count()).toBe(0);
+    await link('Suggestions').waitFor();
+    expect(await link('Pitstops').count()).toBe(0);
   });
 });

@@ -10,11 +10,11 @@ import { MapSheetLayout } from '../ui/MapSheetLayout';
 import { SearchField } from '../ui/SearchField';
 import type { SheetStop } from '../ui/sheetStops';
 import { Text } from '../ui/Text';
-import { Cartouche } from './Cartouche';
 import { DiscoverMap } from './DiscoverMap';
 import { DiscoverResults } from './DiscoverResults';
 import { FilterChips } from './FilterChips';
 import { narrowsDown, NO_FILTERS, type RouteFilters } from './filters';
+import { GuideLinks } from './GuideLinks';
 import { useRoutes } from './useRoutes';
 
 export function DiscoverScreen(): ReactNode {
@@ -45,17 +45,18 @@ export function DiscoverScreen(): ReactNode {
         />
       )}
       controls={
-        pannedTo ? (
-          <Button
-            kind="floating"
-            icon={ScanSearch}
-            label={t('discover.searchArea')}
-            onPress={() => changeFilters({ area: pannedTo })}
-            style={styles.searchArea}
-          />
-        ) : (
-          !isWide && <Cartouche />
-        )
+        <View style={styles.controls}>
+          <GuideLinks />
+          {pannedTo && (
+            <Button
+              kind="floating"
+              icon={ScanSearch}
+              label={t('discover.searchArea')}
+              onPress={() => changeFilters({ area: pannedTo })}
+              style={styles.searchArea}
+            />
+          )}
+        </View>
       }
       header={
         <>
@@ -87,5 +88,6 @@ export function DiscoverScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   search: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  controls: { flex: 1, gap: space.sm, pointerEvents: 'box-none' },
   searchArea: { marginHorizontal: 'auto' },
 });

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { DIFFICULTIES, ROAD_TYPES } from '@scenic/core/routing/options';
 import { useQuery } from '@tanstack/react-query';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +22,6 @@ interface FilterChipsProps {
 export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode {
   const { t, i18n } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
   const countries = useQuery(queries.routes.countries.queryOptions());
   const countryOptions = (countries.data?.countries ?? [])
     .map((value) => ({ value, label: format.country(value) }))
@@ -32,7 +29,6 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
 
   return (
     <ChipRow>
-      <Chip acts icon={Sparkles} label={t('suggestions.title')} onPress={() => navigation.navigate('Suggestions')} />
       {filters.area && <Chip selected icon={X} label={t('discover.inView')} onPress={() => onChange({ area: null })} />}
       <FilterChip
         title={t('discover.country')}

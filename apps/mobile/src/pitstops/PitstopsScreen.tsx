@@ -9,6 +9,7 @@ import { MapView } from '../map/MapView';
 import { useIsWide } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { MapSheetLayout } from '../ui/MapSheetLayout';
+import { BackButton } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { spreadOut } from './spreadOut';
 import { useVenues, type VenueFilters } from './useVenues';
@@ -66,6 +67,7 @@ export function PitstopsScreen(): ReactNode {
             onPress={() => setShown(undefined)}
           />
         )}
+        controls={<BackButton kind="floating" />}
         header={
           <>
             <Text role="heading" variant={isWide ? 'display' : 'title'} style={styles.title}>

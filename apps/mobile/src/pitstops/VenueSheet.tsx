@@ -37,7 +37,7 @@ export function VenueSheet({ venue, near, onClose }: VenueSheetProps): ReactNode
     if (plan.end && !canAddStop(plan)) toast(t('planner.stopLimit', { max: MAX_STOPS }));
     else editPlan(() => ({ mode: 'trip', ...(plan.end ? withStop(plan, stop) : { end: stop }) }));
     onClose();
-    navigation.navigate('Tabs', { screen: 'Planner' });
+    navigation.navigate('Tabs', { screen: 'Planner' }, { pop: true });
   }
 
   return (

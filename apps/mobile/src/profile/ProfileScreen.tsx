@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useProfile } from '../account/accountStore';
 import { GuestInvitation } from '../account/GuestInvitation';
 import { MyRoutes } from '../library/MyRoutes';
+import { NotificationsButton } from '../notifications/NotificationsButton';
 import { useSettings } from '../settings/settingsStore';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
@@ -23,7 +24,7 @@ export function ProfileScreen(): ReactNode {
     t(`settings.style.${drivingStyle}`),
   ];
   return (
-    <Screen isTab title={profile?.displayName ?? t('common.tabs.profile')}>
+    <Screen isTab title={profile?.displayName ?? t('common.tabs.profile')} actions={profile && <NotificationsButton />}>
       {!profile && <GuestInvitation />}
       <View>
         <ListRow

@@ -4,6 +4,7 @@ import { reportCrash } from '../crashes/reportCrash';
 import { onUncaughtError } from '../crashes/uncaught';
 import { followFlags } from '../flags/flagsStore';
 import { i18n } from '../i18n/i18n';
+import { pollNotifications } from '../notifications/polling';
 import { keptStoresLoaded, onKeepFailed } from '../storage/keptStore';
 import { loadFonts } from '../theme/fonts';
 import { toast } from '../ui/toast';
@@ -15,6 +16,7 @@ async function startServices(): Promise<void> {
   onUncaughtError(reportCrash);
   await restoreSession();
   followFlags();
+  pollNotifications();
 }
 
 export function App(): ReactNode {

@@ -7,6 +7,9 @@ import { WelcomeScreen } from '../account/WelcomeScreen';
 import { NavigationScreen } from '../drive/NavigationScreen';
 import { ResumeOffer } from '../drive/ResumeOffer';
 import { RouteScreen } from '../route/RouteScreen';
+import { NotificationsScreen } from '../notifications/NotificationsScreen';
+import { useFlags } from '../flags/flagsStore';
+import { PitstopsScreen } from '../pitstops/PitstopsScreen';
 import { CreditsScreen } from '../settings/CreditsScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SuggestionsScreen } from '../suggestions/SuggestionsScreen';
@@ -30,6 +33,7 @@ function useNavigationTheme(): NavigationTheme {
 }
 
 export function RootNavigator(): ReactNode {
+  const hasPitstops = useFlags(({ pitstopGuide }) => pitstopGuide);
   useEffect(
     () => useAccount.subscribe((now, before) => now.welcomeFor && !before.welcomeFor && showWelcomeIfDue()),
     [],
@@ -50,6 +54,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Route" component={RouteScreen} />
         <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        {hasPitstops && <Stack.Screen name="Pitstops" component={PitstopsScreen} />}
         <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
         <Stack.Screen
           name="Navigation"

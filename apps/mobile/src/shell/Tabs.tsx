@@ -1,14 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
-import Coffee from 'lucide-react-native/icons/coffee';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscoverScreen } from '../discover/DiscoverScreen';
 import { PlannerScreen } from '../planner/PlannerScreen';
-import { useFlags } from '../flags/flagsStore';
-import { PitstopsScreen } from '../pitstops/PitstopsScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
 import { useIsWide } from '../theme/theme';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
@@ -26,7 +23,6 @@ const tab = (title: string, icon: Glyph) => ({
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const hasPitstops = useFlags(({ pitstopGuide }) => pitstopGuide);
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -35,9 +31,6 @@ export function Tabs(): ReactNode {
     >
       <Tab.Screen name="Discover" component={DiscoverScreen} options={tab(t('common.tabs.discover'), MapIcon)} />
       <Tab.Screen name="Planner" component={PlannerScreen} options={tab(t('common.tabs.planner'), Route)} />
-      {hasPitstops && (
-        <Tab.Screen name="Pitstops" component={PitstopsScreen} options={tab(t('common.tabs.pitstops'), Coffee)} />
-      )}
       <Tab.Screen name="Profile" component={ProfileScreen} options={tab(t('common.tabs.profile'), UserRound)} />
     </Tab.Navigator>
   );

@@ -13,10 +13,12 @@ export const linking: LinkingOptions<StackParams> = {
     // A screen that was opened by a link still has the tabs to go back to.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Discover: '', Planner: 'planner', Pitstops: 'pitstops', Profile: 'profile' } },
+      Tabs: { screens: { Discover: '', Planner: 'planner', Profile: 'profile' } },
       Route: 'routes/:id',
       Welcome: 'welcome',
       Suggestions: 'suggestions',
+      Pitstops: 'pitstops',
+      Notifications: 'notifications',
       Navigation: 'drive',
       Settings: 'settings',
       Credits: 'credits',

@@ -3,7 +3,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 export type TabParams = {
   Discover: undefined;
   Planner: undefined;
-  Pitstops: undefined;
   Profile: undefined;
 };
 
@@ -13,6 +12,8 @@ export type StackParams = {
   Navigation: undefined;
   Welcome: undefined;
   Suggestions: undefined;
+  Pitstops: undefined;
+  Notifications: undefined;
   Settings: undefined;
   Credits: undefined;
 };
