@@ -10,9 +10,10 @@ export { stopsAhead } from './stops';
 export {
   hasSignal,
   isMoving,
-  isOnLine,
   isOnUnmappedRoad,
+  lastManoeuvre,
   nextManoeuvre,
+  nextPass,
   placeOf,
   pointerToLine,
   remainingM,

@@ -57,8 +57,8 @@ export interface Voice {
   readonly stage: (typeof Stage)[keyof typeof Stage];
   /** The last manoeuvre that was named, perhaps after a "then". */
   readonly mentioned: number;
-  readonly warnedToM: number;
-  readonly fuelWarnedToM: number;
+  /** The latest warnings, each by its type and place. */
+  readonly warned: readonly string[];
   readonly spokeAtMs: number;
 }
 
@@ -66,8 +66,7 @@ export const NOTHING_SAID: Voice = {
   manoeuvre: -1,
   stage: Stage.none,
   mentioned: -1,
-  warnedToM: -1,
-  fuelWarnedToM: -1,
+  warned: [],
   spokeAtMs: -Infinity,
 };
 

@@ -1,6 +1,7 @@
 import type { LatLng } from '@scenic/core/geo/latLng';
 import { bearingAt, pointAt } from '@scenic/core/geo/line';
 import { bearingDeg, distanceM, turnDeg } from '@scenic/core/geo/measure';
+import type { Highlight } from '@scenic/core/routing/directions';
 import type { Manoeuvre } from './route/manoeuvres';
 import { roadBetweenM, secondsAt } from './route/route';
 import { firstIndex, spanAt } from './route/search';
@@ -65,6 +66,17 @@ export function thenManoeuvre(state: NavState): Manoeuvre | undefined {
   const index = closeFollowerIndex(state, nextManoeuvreIndex(state));
   return index === undefined ? undefined : state.route.manoeuvres[index];
 }
+
+/** The step that led onto the present road. */
+export function lastManoeuvre(state: NavState): Manoeuvre | undefined {
+  const { manoeuvres } = state.route;
+  let last = nextManoeuvreIndex(state) - 1;
+  while (manoeuvres[last]?.type === 'arrive') last--;
+  return manoeuvres[last];
+}
+
+export const nextPass = (state: NavState): Highlight | undefined =>
+  state.route.passes.at(firstIndex(state.route.passes, ({ atM }) => atM > shownAlongM(state)));
 
 /** Where to draw the driver: on the line while they follow it, and at the fix otherwise. */
 export function placeOf(state: NavState): LatLng & { headingDeg: number } {

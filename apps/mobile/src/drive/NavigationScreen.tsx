@@ -54,8 +54,10 @@ export function NavigationScreen(): ReactNode {
 
   useEffect(() => {
     useDriveRequest.setState({ request: undefined });
-    // After a reload there is no plan. The offer to resume takes it from there.
-    if (!request) navigation.dispatch(StackActions.popTo('Tabs'));
+    if (request) return;
+    // After a reload or a crash there is no plan. The offer to resume takes it from there.
+    navigation.dispatch(StackActions.popTo('Tabs'));
+    useDriveRequest.setState(({ timesLost }) => ({ timesLost: timesLost + 1 }));
   }, [request, navigation]);
 
   if (ready) return <Drive request={ready} />;

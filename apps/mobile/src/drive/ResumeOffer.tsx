@@ -9,13 +9,14 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { toast } from '../ui/toast';
 import { closeDrive, interruptedDrive } from './session/journal';
-import { useStartDrive } from './useStartDrive';
+import { useDriveRequest, useStartDrive } from './useStartDrive';
 
 /** At each start of the app: ends any tracking that a crash left running, and offers to go on with that drive. */
 export function ResumeOffer(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const startDrive = useStartDrive();
+  const timesLost = useDriveRequest((state) => state.timesLost);
   const [found, setFound] = useState<Awaited<ReturnType<typeof interruptedDrive>>>();
 
   useEffect(() => {
@@ -25,7 +26,7 @@ export function ResumeOffer(): ReactNode {
       // The automatic theme needs to know where the sun sets today.
       useSettings.getState().themeMode === 'auto' && locateQuietly(),
     ]);
-  }, []);
+  }, [timesLost]);
 
   if (!found) return null;
   const { drive, plan } = found;

@@ -11,7 +11,8 @@ export interface DriveRequest {
   resumes?: KeptDrive;
 }
 
-export const useDriveRequest = create<{ request?: DriveRequest }>(() => ({}));
+/** `timesLost` counts the times that the screen came up with nothing to drive, as it does after a crash. */
+export const useDriveRequest = create<{ request?: DriveRequest; timesLost: number }>(() => ({ timesLost: 0 }));
 
 /** Opens the Navigation screen. The plan travels beside the navigator, which would write it into the address. */
 export function useStartDrive(): (plan: DrivePlan, mode: DriveMode, resumes?: KeptDrive) => void {

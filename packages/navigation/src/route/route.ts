@@ -29,6 +29,7 @@ export interface Route {
   readonly tunnels: readonly Span[] | undefined;
   readonly gaps: readonly Span[];
   readonly highlights: readonly Highlight[];
+  readonly passes: readonly Highlight[];
 }
 
 function joinClose(spans: readonly Span[]): Span[] {
@@ -47,6 +48,7 @@ export function prepareRoute(directions: GuidedDirections): Route {
   const finish = { location: pointAt(line, line.lengthM), atM: line.lengthM };
   const steps = [...directions.steps];
   if (steps.at(-1)?.type !== 'arrive') steps.push({ type: 'arrive', ...finish });
+  const highlights = [...(directions.highlights ?? [])].sort((a, b) => a.atM - b.atM);
   const arrivals = steps.filter(({ type }) => type === 'arrive');
   const waypoints: RoutedWaypoint[] = directions.waypoints?.length
     ? directions.waypoints
@@ -68,7 +70,8 @@ export function prepareRoute(directions: GuidedDirections): Route {
         ],
     tunnels: directions.tunnels && joinClose(directions.tunnels),
     gaps: (directions.gaps ?? []).filter(({ fromM, toM }) => toM - fromM >= SMALLEST_GAP_M),
-    highlights: [...(directions.highlights ?? [])].sort((a, b) => a.atM - b.atM),
+    highlights,
+    passes: highlights.filter(({ type }) => type === 'pass'),
   };
 }
 

@@ -26,7 +26,7 @@ export function endDeviation(draft: Draft): void {
   if (deviation.kind !== 'gap') draft.effects.push({ type: 'backOnRoute' });
   if (deviation.isTold) {
     draft.sentences = [{ type: 'backOnRoute' }];
-    state.voice = { ...NOTHING_SAID, warnedToM: state.voice.warnedToM, fuelWarnedToM: state.voice.fuelWarnedToM };
+    state.voice = { ...NOTHING_SAID, warned: state.voice.warned };
   }
   // An answer that is still on its way would lead from a place that the driver has left.
   const pending = rerouting.pending?.isWish ? rerouting.pending : null;

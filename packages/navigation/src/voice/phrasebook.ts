@@ -36,6 +36,7 @@ export interface Phrasebook {
   missedStop: { plain: string; named: string };
   hairpin: Sided & { plain: string };
   viewpoint: { plain: string; named: string };
+  pass: { plain: string; named: string };
   /** With `{distance}` to it, and the `{gap}` after it. */
   lastFuel: Record<RefuelCategory, string>;
   notice: Record<'offRoute' | 'backOnRoute' | 'wrongWay' | 'gap' | 'unmatched', string>;

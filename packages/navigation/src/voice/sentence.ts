@@ -10,7 +10,7 @@ export type Sentence =
   | { type: 'follow'; road?: Manoeuvre; forM: number }
   | { type: 'reached'; arrival: Manoeuvre }
   | { type: 'rerouted'; skippedM?: number }
-  | { type: 'missedStop'; name?: string }
+  | { type: 'missedStop' | 'pass'; name?: string }
   | { type: 'hairpin'; side?: Side }
   | { type: 'viewpoint'; name?: string; side?: Side; inM: number }
   | { type: 'lastFuel'; refuel: RefuelCategory; inM: number; gapM: number }

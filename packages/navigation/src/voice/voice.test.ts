@@ -66,6 +66,7 @@ describe('warnings', () => {
     highlights: [
       { type: 'hairpin', side: 'left', atM: 2000 },
       { type: 'hairpin', side: 'right', atM: 2300 },
+      { type: 'pass', name: 'Furka', atM: 3900 },
       { type: 'viewpoint', name: 'Mirador', side: 'right', atM: 4000 },
     ],
     notices: [{ type: 'fuelGap', fromM: 7000, toM: 87_000 }],
@@ -76,6 +77,7 @@ describe('warnings', () => {
     expect(new TestDrive(pass).drive('0,0 10000,0').texts.slice(1)).toEqual([
       'Hairpin left ahead.',
       'In 400 metres, there is a viewpoint: Mirador on the right.',
+      'Top of the pass: Furka.',
       'Fuel in 2 kilometres. It is the last for 80 kilometres.',
       'This road is not on the map. Follow the line.',
     ]);

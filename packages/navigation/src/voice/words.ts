@@ -116,7 +116,8 @@ function wordSentence(book: Phrasebook, units: Units, sentence: Sentence): strin
         ? fill(book.rerouted.skipping, { distance: distance(sentence.skippedM) })
         : book.rerouted.plain;
     case 'missedStop':
-      return sentence.name ? fill(book.missedStop.named, { name: sentence.name }) : book.missedStop.plain;
+    case 'pass':
+      return sentence.name ? fill(book[sentence.type].named, { name: sentence.name }) : book[sentence.type].plain;
     case 'hairpin':
       return book.hairpin[sentence.side ?? 'plain'];
     case 'viewpoint': {

@@ -1,10 +1,11 @@
-import { sliceLine } from '@scenic/core/geo/line';
+import { type MeasuredLine, measureLine, sliceLine } from '@scenic/core/geo/line';
 import {
   hasSignal,
   type NavState,
   nextManoeuvre,
   placeOf,
   remainingM,
+  type Route,
   shownAlongM,
   stopsAhead,
 } from '@scenic/navigation';
@@ -13,7 +14,7 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { boundsAround } from '../../map/geometry';
-import type { MapMarker } from '../../map/mapProps';
+import type { MapLine, MapMarker } from '../../map/mapProps';
 import { MapView } from '../../map/MapView';
 import { useNav, useSession } from '../session/context';
 
@@ -30,6 +31,17 @@ function zoomFor(nav: NavState): number {
   const zoom = Math.max(ZOOM.least, ZOOM.still - ZOOM.perMps * Math.max(0, ...speeds));
   const isNearTurn = remainingM(nav, nextManoeuvre(nav).atM) < ZOOM.turnWithinM;
   return isNearTurn ? Math.max(zoom, (zoom + ZOOM.nearTurn) / 2) : zoom;
+}
+
+function partAndRest({ line, gaps }: Route, fromM: number): { part: MeasuredLine; lines: MapLine[] } {
+  const ahead = gaps.filter((gap) => gap.fromM >= fromM);
+  return {
+    part: gaps.length === 0 ? line : measureLine(sliceLine(line, fromM, ahead.at(0)?.fromM ?? line.lengthM)),
+    lines: ahead.flatMap((gap, i): MapLine[] => [
+      { id: `gap ${i}`, kind: 'gap', points: sliceLine(line, gap.fromM, gap.toM) },
+      { id: `part ${i}`, kind: 'route', points: sliceLine(line, gap.toM, ahead.at(i + 1)?.fromM ?? line.lengthM) },
+    ]),
+  };
 }
 
 interface DriveMapProps {
@@ -72,6 +84,10 @@ export const DriveMap = memo(function DriveMap({ camera, insets, onPan }: DriveM
     [stops, route, t],
   );
 
+  // The jumps of an imported track are no road, so only the part between two of them is drawn as the route.
+  const partFromM = route.gaps.findLast(({ toM }) => toM <= atM)?.toM ?? 0;
+  const { part, lines } = useMemo(() => partAndRest(route, partFromM), [route, partFromM]);
+
   const durationMs = preview?.stepMs ?? FIX_INTERVAL_MS;
   return (
     <MapView
@@ -81,7 +97,8 @@ export const DriveMap = memo(function DriveMap({ camera, insets, onPan }: DriveM
         camera === 'follow' && !showsAll ? { lat, lng, headingDeg, zoom, pitch: PITCH_DEG, durationMs } : undefined
       }
       driver={isLocated ? { lat, lng, headingDeg, isEstimated } : undefined}
-      progress={{ line: route.line, atM }}
+      lines={lines}
+      progress={{ line: part, atM: Math.min(part.lengthM, atM - partFromM) }}
       markers={markers}
       onUserPan={onPan}
     />

@@ -1,8 +1,9 @@
 import { isMoving, shownAlongM } from '@scenic/navigation';
-import { useKeepAwake } from 'expo-keep-awake';
+
 import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenAwake } from '../../device/useScreenAwake';
 import { PlacesAhead } from '../../places/PlacesAhead';
 import { radius, size, space } from '../../theme/tokens';
 import { useDrive, useNav, useSession } from '../session/context';
@@ -15,7 +16,7 @@ import { StopsSheet } from './StopsSheet';
 import { TripPanel } from './TripPanel';
 
 /** The usual heights of what covers the map. The camera keeps to these, so that it does not jump with each card. */
-const COVER = { banner: 136, panel: 124, previewBar: 64, controls: 72 };
+const COVER = { banner: 136, panel: 124, previewBar: 64 };
 const LOW_SCREEN = 700;
 const RECENTRE_AFTER_MS = 15_000;
 const PLACES_STEP_M = 100;
@@ -52,7 +53,7 @@ function Recentre({ onDue }: { onDue: (camera: CameraMode) => void }): null {
 
 /** Lays the drive out. Each part follows the engine by itself, so a fix never renders this again. */
 export function DriveView({ onEnd }: { onEnd: () => void }): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   const { preview } = useSession();
   const { width, height } = useWindowDimensions();
   const safe = useSafeAreaInsets();
@@ -72,7 +73,7 @@ export function DriveView({ onEnd }: { onEnd: () => void }): ReactNode {
   const insets = useMemo(() => {
     const bottom = safe.bottom + (preview ? COVER.previewBar : 0);
     return isBeside
-      ? { top: safe.top, left: safe.left + columnWidth + space.sm, right: safe.right, bottom: bottom + COVER.controls }
+      ? { top: safe.top, left: safe.left + columnWidth + space.sm, right: safe.right, bottom: bottom + space.xs }
       : { top: safe.top + COVER.banner, left: 0, right: 0, bottom: bottom + COVER.panel };
   }, [safe, preview, isBeside, columnWidth]);
 

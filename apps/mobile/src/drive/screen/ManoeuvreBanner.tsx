@@ -1,14 +1,18 @@
+import type { Highlight } from '@scenic/core/routing/directions';
 import {
   isOnUnmappedRoad,
   type Manoeuvre,
   type NavState,
+  lastManoeuvre,
   nextManoeuvre,
+  nextPass,
   pointerToLine,
   remainingM,
   roadNumberOf,
   thenManoeuvre,
   wordManoeuvre,
 } from '@scenic/navigation';
+import Mountain from 'lucide-react-native/icons/mountain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +20,7 @@ import { useFormat } from '../../i18n/i18n';
 import { useSettings } from '../../settings/settingsStore';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { floatingShadow, radius, space } from '../../theme/tokens';
+import { Icon } from '../../ui/Icon';
 import { Shield } from '../../ui/Shield';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -25,6 +30,9 @@ import { arrowShape } from './manoeuvreShape';
 
 const ICON_SIZE = 76;
 const POINTER_STEP_DEG = 15;
+/** With this far to the next manoeuvre, there is room for the scenery. */
+const OPEN_ROAD_M = 1000;
+const PASS_SHOWN_FROM_M = 20_000;
 
 /** Light on dark by day and by night: a white plate would dazzle in the dark. */
 function usePlate() {
@@ -80,17 +88,24 @@ function Face({ icon, title, detail, roadNumber, hasDistance = true }: FaceProps
   );
 }
 
-const Turn = memo(function Turn({ manoeuvre }: { manoeuvre: Manoeuvre }) {
+/** With `following`, the manoeuvre is an arrival that is still far off, and the road to follow is what matters. */
+const Turn = memo(function Turn({ manoeuvre, following }: { manoeuvre: Manoeuvre; following?: Manoeuvre }) {
   const language = useSettings((settings) => settings.language);
   const { inkColor } = usePlate();
   const action = wordManoeuvre(manoeuvre, language, { namesRoad: false });
-  const road = manoeuvre.type === 'arrive' ? undefined : manoeuvre.destinations?.join(' · ') || manoeuvre.name;
+  const road = manoeuvre.type === 'arrive' ? following?.name : manoeuvre.destinations?.join(' · ') || manoeuvre.name;
   return (
     <Face
-      icon={<ManoeuvreIcon manoeuvre={manoeuvre} size={ICON_SIZE} color={inkColor} />}
+      icon={
+        following ? (
+          <Arrow shape={arrowShape(0)} size={ICON_SIZE} color={inkColor} />
+        ) : (
+          <ManoeuvreIcon manoeuvre={manoeuvre} size={ICON_SIZE} color={inkColor} />
+        )
+      }
       title={road || action}
       detail={road ? action : undefined}
-      roadNumber={roadNumberOf(manoeuvre)}
+      roadNumber={roadNumberOf(following ?? manoeuvre)}
     />
   );
 });
@@ -113,14 +128,38 @@ function Then({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactNode {
   );
 }
 
+function PassAhead({ pass: { name, elevationM, atM } }: { pass: Highlight }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const { ink } = usePlate();
+  const distance = useNav((nav) => format.distance(coarseM(remainingM(nav, atM))));
+  return (
+    <View style={styles.then}>
+      <Icon icon={Mountain} color={ink} />
+      <Text face="italic" color={ink} numberOfLines={1} style={styles.words}>
+        {[name ?? t('drive.pass'), ...(elevationM === undefined ? [] : [format.height(elevationM)])].join(', ')}
+      </Text>
+      <Text face="semibold" color={ink}>
+        {distance}
+      </Text>
+    </View>
+  );
+}
+
 function selectFace(nav: NavState) {
+  const next = nextManoeuvre(nav);
+  const pass = nextPass(nav);
+  const isOpenRoad = !nav.deviation && remainingM(nav, next.atM) > OPEN_ROAD_M;
   const pointerDeg = pointerToLine(nav)?.turnDeg;
   return {
     deviation: nav.deviation?.kind,
     pointerDeg: pointerDeg === undefined ? 180 : Math.round(pointerDeg / POINTER_STEP_DEG) * POINTER_STEP_DEG,
     isUnmapped: isOnUnmappedRoad(nav),
-    next: nextManoeuvre(nav),
-    then: nav.deviation ? undefined : thenManoeuvre(nav),
+    next,
+    following: isOpenRoad && next.type === 'arrive' ? lastManoeuvre(nav) : undefined,
+    then: nav.deviation || isOpenRoad ? undefined : thenManoeuvre(nav),
+    pass: isOpenRoad && pass && remainingM(nav, pass.atM) < PASS_SHOWN_FROM_M ? pass : undefined,
   };
 }
 
@@ -130,7 +169,7 @@ export const ManoeuvreBanner = memo(function ManoeuvreBanner() {
   const styles = useStyles();
   const session = useSession();
   const { ink, inkColor, ground } = usePlate();
-  const { deviation, pointerDeg, isUnmapped, next, then } = useNav(selectFace);
+  const { deviation, pointerDeg, isUnmapped, next, following, then, pass } = useNav(selectFace);
   return (
     <Touchable
       feedback="dim"
@@ -147,9 +186,10 @@ export const ManoeuvreBanner = memo(function ManoeuvreBanner() {
           hasDistance={deviation !== 'wrongWay'}
         />
       ) : (
-        <Turn manoeuvre={next} />
+        <Turn manoeuvre={next} following={following} />
       )}
       {then && <Then manoeuvre={then} />}
+      {pass && <PassAhead pass={pass} />}
       {isUnmapped && !deviation && (
         <View style={styles.then}>
           <Text color={ink}>{t('drive.unmapped')}</Text>
@@ -160,7 +200,7 @@ export const ManoeuvreBanner = memo(function ManoeuvreBanner() {
 });
 
 const useStyles = makeStyles((colors) => ({
-  plate: { borderRadius: radius.plate, ...floatingShadow },
+  plate: { borderWidth: 1, borderColor: colors.outline, borderRadius: radius.plate, ...floatingShadow },
   face: { flexDirection: 'row', alignItems: 'center', gap: space.lg, padding: space.md, paddingRight: space.lg },
   words: { flex: 1 },
   topLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },

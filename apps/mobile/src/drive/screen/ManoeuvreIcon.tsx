@@ -31,7 +31,9 @@ export function Arrow({ shape, exit, size, color }: Look & { shape: Shape; exit?
 }
 
 export const ManoeuvreIcon = memo(function ManoeuvreIcon({ manoeuvre, ...look }: Look & { manoeuvre: Manoeuvre }) {
-  if (manoeuvre.type === 'arrive') return manoeuvre.isEnd ? <Flag {...look} /> : <MapPin {...look} />;
-  if (manoeuvre.mode === 'ferry') return <Ship {...look} />;
+  const Glyph =
+    manoeuvre.mode === 'ferry' ? Ship : manoeuvre.type !== 'arrive' ? null : manoeuvre.isEnd ? Flag : MapPin;
+  // A wider box, since Lucide draws right up to its edges.
+  if (Glyph) return <Glyph {...look} viewBox="-3 -3 30 30" strokeWidth={2.25} />;
   return <Arrow shape={shapeOf(manoeuvre)} exit={manoeuvre.exit} {...look} />;
 });

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  buttons: { gap: space.sm },
+  // Clear of the map's credit.
+  buttons: { gap: space.sm, marginBottom: space.lg + 2 },
   inRow: { flexDirection: 'row' },
 });

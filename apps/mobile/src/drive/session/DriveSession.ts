@@ -27,7 +27,7 @@ import { toast } from '../../ui/toast';
 import type { DrivePlan } from '../drivePlan';
 import { useDrivePrefs } from '../drivePrefs';
 import type { DriveRequest } from '../useStartDrive';
-import { closeDrive, keepFixes, keepPlan, type KeptDrive, keptFixes } from './journal';
+import { closeDrive, closeOtherDrives, keepFixes, keepPlan, type KeptDrive, keptFixes } from './journal';
 import { gpsSource, PreviewSource, type Source } from './sources';
 import { Speaker } from './Speaker';
 
@@ -97,6 +97,7 @@ export class DriveSession {
       const earlier = await keptFixes(drive);
       this.track = [...earlier.filter(({ atMs }) => atMs < (this.track.at(0)?.atMs ?? Infinity)), ...this.track];
     });
+    this.write(closeOtherDrives);
     this.adopted();
     this.source
       .start({

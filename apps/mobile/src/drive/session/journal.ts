@@ -45,11 +45,18 @@ export async function closeDrive(drive: KeptDrive, hasArrived: boolean): Promise
   await plans.remove(drive.id);
 }
 
+const openDrives = async () => (await drives.list()).filter(({ status }) => status === 'active');
+
+/** A new drive is the answer to any offer to resume that was put off. */
+export async function closeOtherDrives({ id }: KeptDrive): Promise<void> {
+  for (const other of await openDrives()) if (other.id !== id) await closeDrive(other, false);
+}
+
 const lastSeenMs = ({ snapshot }: KeptDrive) => snapshot.lastFix?.atMs ?? 0;
 
 /** The drive that the app was closed in, if it can go on. Any other that is still open is closed. */
 export async function interruptedDrive(nowMs: number): Promise<{ drive: KeptDrive; plan: DrivePlan } | undefined> {
-  const open = (await drives.list()).filter(({ status }) => status === 'active');
+  const open = await openDrives();
   const latest = open.sort((a, b) => lastSeenMs(a) - lastSeenMs(b)).at(-1);
   const isRecent = latest && (!latest.snapshot.lastFix || nowMs - lastSeenMs(latest) < RESUMABLE_FOR_MS);
   const plan = isRecent ? await plans.get(latest.id) : undefined;

@@ -66,6 +66,7 @@ export const de: Phrasebook = {
   missedStop: { plain: 'du hast einen Zwischenstopp verpasst', named: 'du hast {name} verpasst' },
   hairpin: { left: 'Achtung, Kehre nach links', right: 'Achtung, Kehre nach rechts', plain: 'Achtung, Kehre' },
   viewpoint: { plain: 'kommt ein Aussichtspunkt', named: 'kommt der Aussichtspunkt {name}' },
+  pass: { plain: 'Passhöhe erreicht', named: 'Passhöhe erreicht: {name}' },
   lastFuel: {
     fuel: 'Tankstelle in {distance}. Es ist die letzte für {gap}',
     charger: 'Ladesäule in {distance}. Es ist die letzte für {gap}',

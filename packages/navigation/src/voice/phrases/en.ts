@@ -66,6 +66,7 @@ export const en: Phrasebook = {
   missedStop: { plain: 'you have missed a stop', named: 'you have missed {name}' },
   hairpin: { left: 'hairpin left ahead', right: 'hairpin right ahead', plain: 'hairpin ahead' },
   viewpoint: { plain: 'there is a viewpoint', named: 'there is a viewpoint: {name}' },
+  pass: { plain: 'top of the pass', named: 'top of the pass: {name}' },
   lastFuel: {
     fuel: 'fuel in {distance}. It is the last for {gap}',
     charger: 'charger in {distance}. It is the last for {gap}',

@@ -69,6 +69,7 @@ export const es: Phrasebook = {
     plain: 'atención, curva muy cerrada',
   },
   viewpoint: { plain: 'hay un mirador', named: 'hay un mirador: {name}' },
+  pass: { plain: 'cima del puerto', named: 'cima del puerto: {name}' },
   lastFuel: {
     fuel: 'gasolinera en {distance}. Es la última en {gap}',
     charger: 'punto de recarga en {distance}. Es el último en {gap}',

@@ -65,6 +65,7 @@ export const fr: Phrasebook = {
   missedStop: { plain: 'vous avez manqué une étape', named: 'vous avez manqué {name}' },
   hairpin: { left: 'attention, épingle à gauche', right: 'attention, épingle à droite', plain: 'attention, épingle' },
   viewpoint: { plain: 'point de vue', named: 'point de vue {name}' },
+  pass: { plain: 'sommet du col', named: 'sommet du col : {name}' },
   lastFuel: {
     fuel: 'station-service dans {distance}. C’est la dernière avant {gap}',
     charger: 'borne de recharge dans {distance}. C’est la dernière avant {gap}',

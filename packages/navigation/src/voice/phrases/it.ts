@@ -69,6 +69,7 @@ export const it: Phrasebook = {
     plain: 'attenzione, tornante',
   },
   viewpoint: { plain: 'c’è un belvedere', named: 'c’è un belvedere: {name}' },
+  pass: { plain: 'cima del passo', named: 'cima del passo: {name}' },
   lastFuel: {
     fuel: 'distributore tra {distance}. È l’ultimo per {gap}',
     charger: 'colonnina tra {distance}. È l’ultima per {gap}',

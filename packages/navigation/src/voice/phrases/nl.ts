@@ -73,6 +73,7 @@ export const nl: Phrasebook = {
     plain: 'let op, haarspeldbocht',
   },
   viewpoint: { plain: 'ligt een uitzichtpunt', named: 'ligt uitzichtpunt {name}' },
+  pass: { plain: 'top van de pas', named: 'top van de pas: {name}' },
   lastFuel: {
     fuel: 'tankstation over {distance}. Daarna is er {gap} geen meer',
     charger: 'laadpaal over {distance}. Daarna is er {gap} geen meer',

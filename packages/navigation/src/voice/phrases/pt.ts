@@ -62,6 +62,7 @@ export const pt: Phrasebook = {
     plain: 'atenção, curva em cotovelo',
   },
   viewpoint: { plain: 'há um miradouro', named: 'há um miradouro: {name}' },
+  pass: { plain: 'ponto mais alto da subida', named: 'ponto mais alto da subida: {name}' },
   lastFuel: {
     fuel: 'posto de combustível daqui a {distance}. É o último em {gap}',
     charger: 'posto de carregamento daqui a {distance}. É o último em {gap}',
