@@ -3,6 +3,7 @@ import comments from '../comments/strings';
 import device from '../device/strings';
 import discover from '../discover/strings';
 import library from '../library/strings';
+import moderation from '../moderation/strings';
 import notifications from '../notifications/strings';
 import opinions from '../opinions/strings';
 import pitstops from '../pitstops/strings';
@@ -23,6 +24,7 @@ export const FEATURE_STRINGS = {
   device,
   discover,
   library,
+  moderation,
   notifications,
   opinions,
   pitstops,

@@ -3,6 +3,9 @@ import { clubsMigration } from '../clubs/tables';
 import { commentsMigration } from '../comments/tables';
 import { libraryMigration } from '../library/tables';
 import { notificationsMigration } from '../notifications/tables';
+import { feedMigration } from '../feed/tables';
+import { mediaMigration } from '../media/tables';
+import { moderationMigration } from '../moderation/tables';
 import { opinionsMigration } from '../opinions/tables';
 import { flagsMigration } from '../flags/tables';
 import { mapsMigration } from '../maps/tables';
@@ -30,6 +33,9 @@ export const MIGRATIONS: Migration[] = [
   opinionsMigration,
   notificationsMigration,
   commentsMigration,
+  moderationMigration,
+  feedMigration,
+  mediaMigration,
   clubsMigration,
   placesMigration,
   routesMigration,

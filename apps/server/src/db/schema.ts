@@ -4,6 +4,9 @@ import type { ClubTables } from '../clubs/tables';
 import type { CommentTables } from '../comments/tables';
 import type { LibraryTables } from '../library/tables';
 import type { NotificationTables } from '../notifications/tables';
+import type { FeedTables } from '../feed/tables';
+import type { MediaTables } from '../media/tables';
+import type { ModerationTables } from '../moderation/tables';
 import type { OpinionTables } from '../opinions/tables';
 import type { FlagTables } from '../flags/tables';
 import type { MapTables } from '../maps/tables';
@@ -20,6 +23,9 @@ export type Database = MapTables &
   OpinionTables &
   ClubTables &
   CommentTables &
+  FeedTables &
+  MediaTables &
+  ModerationTables &
   FlagTables;
 
 /** A transaction is a `Db` too. Inside one, use nothing else: the embedded database runs one at a time. */

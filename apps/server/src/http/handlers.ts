@@ -4,6 +4,7 @@ import { commentsHandlers } from '../comments/http';
 import { crashesHandler } from '../crashes/http';
 import { flagsHandler } from '../flags/http';
 import { libraryHandlers } from '../library/http';
+import { moderationHandlers } from '../moderation/http';
 import { notificationsHandlers } from '../notifications/http';
 import { opinionsHandlers } from '../opinions/http';
 import { routingHandlers } from '../routing/http';
@@ -23,6 +24,7 @@ export const handlers = {
   opinions: opinionsHandlers,
   clubs: clubsHandlers,
   comments: commentsHandlers,
+  moderation: moderationHandlers,
   suggestions: suggestionsHandler,
   flags: flagsHandler,
   crashes: crashesHandler,

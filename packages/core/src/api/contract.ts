@@ -4,6 +4,7 @@ import { commentsContract } from '../comments/contract';
 import { crashesContract } from '../crashes/contract';
 import { flagsContract } from '../flags/contract';
 import { libraryContract } from '../library/contract';
+import { moderationContract } from '../moderation/contract';
 import { notificationsContract } from '../notifications/contract';
 import { opinionsContract } from '../opinions/contract';
 import { suggestionsContract } from '../suggestions/contract';
@@ -23,6 +24,7 @@ export const contract = {
   opinions: opinionsContract,
   clubs: clubsContract,
   comments: commentsContract,
+  moderation: moderationContract,
   suggestions: suggestionsContract,
   flags: flagsContract,
   crashes: crashesContract,
