@@ -9,7 +9,7 @@ import { OFF_ROUTE } from './rules';
 import { freshProgress, type NavState, type WayBack } from './state';
 import { certainlyAt } from './track/match';
 
-const ASK_AGAIN = { afterM: 100, afterMs: 15_000 };
+const ASK_AGAIN = { afterM: 100, lookingToTurnM: 300, afterMs: 15_000 };
 const IGNORED_BEFORE_GOING_ON = 2;
 /** A shaping point this close ahead of where the driver left was missed, and is not worth going back for. */
 const SHAPING_MISSED_WITHIN_M = 1000;
@@ -60,12 +60,14 @@ export function askForRoute({ state, effects }: Draft, wish?: Wish): void {
 
 /** Asks for a way back where one is due. */
 export function rerouteIfLost(draft: Draft): void {
-  const { deviation, offer, rerouting, motion, nowMs, blockedAtM } = draft.state;
+  const { deviation, offer, rerouting, motion, nowMs, blockedAtM, wayBack, alongM } = draft.state;
   const { pending, lastAsked, outcome } = rerouting;
   const isDriversCall = deviation?.kind === 'far' || (deviation?.kind === 'wrongWay' && blockedAtM !== null);
   if (!deviation || isDriversCall || offer?.type === 'farFromRoute' || pending || !motion.fix) return;
   if (lastAsked) {
-    const hasMoved = distanceM(lastAsked, motion.fix) >= ASK_AGAIN.afterM;
+    // A driver who has not set off on the way back may be looking for a place to turn.
+    const mayYetTurn = wayBack !== null && alongM < OFF_ROUTE.beyondM;
+    const hasMoved = distanceM(lastAsked, motion.fix) >= (mayYetTurn ? ASK_AGAIN.lookingToTurnM : ASK_AGAIN.afterM);
     const hasWaited = nowMs - lastAsked.atMs >= ASK_AGAIN.afterMs;
     const mayMend = outcome === 'offline' || outcome === 'timeout' || outcome === 'unavailable';
     const isRefused = outcome === 'noRoute' || outcome === 'outsideMap';

@@ -165,12 +165,12 @@ test('N14: after two ignored ways back, the next goes on and says what it skips'
     drawn(corners(`1000,${y} 1000,0 20000,0`), { steps: [{ type: 'continue', modifier: 'uturn', atM: 0 }] });
   const drive = underWay().drive('1000,0 1000,100').answer(wayBackFrom(100));
   expect(drive.texts).toEqual(['New route. Turn around when you can.']);
-  drive.drive('1000,100 1000,220').answer(wayBackFrom(220)).drive('1000,220 1000,340');
+  drive.drive('1000,100 1000,420').answer(wayBackFrom(420)).drive('1000,420 1000,740');
 
   const requests = drive.all('reroute').map(({ request }) => request);
   expect(requests.map(({ keepGoing }) => keepGoing)).toEqual([undefined, undefined, true]);
   expect(requests.map(({ polyline }) => polyline)).toEqual(Array(3).fill(straight.polyline));
-  drive.answer(drawn(corners('1000,340 1000,900 4000,900 4000,0 20000,0')), 3000);
+  drive.answer(drawn(corners('1000,740 1000,900 4000,900 4000,0 20000,0')), 3000);
   expect(drive.texts.at(-1)).toContain('It skips 3 kilometres of the planned road.');
 });
 

@@ -9,7 +9,7 @@ import { warn } from './warnings';
 /** Prompts are timed by speed, within bounds that keep them sensible in a queue and on a motorway. */
 const NOW = { seconds: 6, leastM: 45 };
 const NEAR = { seconds: 22, leastM: 150, mostM: 800 };
-const FAR = { seconds: 60, fromMps: 19, leastM: 1000, mostM: 2000, lateShare: 0.8 };
+const FAR = { seconds: 60, fromMps: 19, leastM: 1000, mostM: 2000, lateShare: 0.8, quietBeforeMs: 45_000 };
 const EXIT_NOW = { seconds: 3, leastM: 20 };
 const FOLLOW = { leastM: 2000, afterTurnM: 40 };
 const SLOWEST_MPS = 5;
@@ -69,7 +69,8 @@ function dueStage(state: NavState, index: number, said: Voice['stage']): Voice['
     return toGoM <= nowM && !addsNothing ? Stage.now : Stage.none;
   }
   if (toGoM <= nearM) return Stage.near;
-  if (toGoM <= farM && toGoM > farM * FAR.lateShare) return Stage.far;
+  const hasBeenQuiet = state.nowMs - state.voice.spokeAtMs > FAR.quietBeforeMs;
+  if (toGoM <= farM && toGoM > farM * FAR.lateShare && hasBeenQuiet) return Stage.far;
   if (isOpening) return Stage.follow;
   const sinceTurnM = state.sureAtM - (manoeuvres[index - 1]?.doneAtM ?? 0);
   const isLongRun = toGoM > Math.max(FOLLOW.leastM, farM * 1.3);

@@ -25,6 +25,7 @@ const ZOOM = { still: 16.6, perMps: 0.065, least: 14.2, nearTurn: 16, turnWithin
 const PITCH_DEG = 48;
 const FIX_INTERVAL_MS = 1000;
 const OVERVIEW_STEP_M = 2000;
+const OFFER_HEIGHT = 100;
 
 function zoomFor(nav: NavState): number {
   const speeds = nav.motion.speedsMps;
@@ -91,7 +92,7 @@ export const DriveMap = memo(function DriveMap({ camera, insets, onPan }: DriveM
   const durationMs = preview?.stepMs ?? FIX_INTERVAL_MS;
   return (
     <MapView
-      insets={insets}
+      insets={isFar ? { ...insets, top: insets.top + OFFER_HEIGHT } : insets}
       fit={fit}
       follow={
         camera === 'follow' && !showsAll ? { lat, lng, headingDeg, zoom, pitch: PITCH_DEG, durationMs } : undefined

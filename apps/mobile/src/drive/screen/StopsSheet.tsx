@@ -20,6 +20,8 @@ import { Sheet } from '../../ui/Sheet';
 import { useDrivePrefs } from '../drivePrefs';
 import { useNav, useSession } from '../session/context';
 
+const WARNINGS = ['warnsOfHairpins', 'warnsOfViewpoints'] as const;
+
 function StopRow({ stop, isEnd }: { stop: RoutedWaypoint; isEnd?: boolean }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -83,7 +85,7 @@ export function StopsSheet({ onClose }: { onClose: () => void }): ReactNode {
       <SunsetNote />
       <Section title={t('drive.voice')}>
         <ListRow large icon={Repeat} title={t('drive.repeat')} onPress={() => sendAndClose({ type: 'repeat' })} />
-        {(['warnsOfHairpins', 'warnsOfViewpoints'] as const).map((pref) => (
+        {WARNINGS.map((pref) => (
           <SwitchRow
             key={pref}
             large

@@ -49,7 +49,7 @@ function turnShape({ type, modifier = 'straight' }: Step): Shape {
   const others =
     otherDeg === undefined
       ? undefined
-      : `M${xy(corner)}L${xy(toward(corner, otherDeg, type === 'end of road' ? 10 : 20))}`;
+      : `M${xy(corner)}L${xy(toward(corner, otherDeg, type === 'end of road' ? 10 : corner[1] - 6))}`;
   return { way, head: headAt(tip, deg), others };
 }
 
