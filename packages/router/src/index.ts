@@ -27,3 +27,5 @@ export * from './search/snap';
 export * from './router';
 export * from './search/search';
 export type { FoundDrive } from './found/foundDrives';
+export { planScenic } from './scenic/planScenic';
+export { Roamer } from './scenic/roamer';

@@ -6,7 +6,7 @@ import { Taste } from '../scenic/taste';
 import type { Leg } from '../search/path';
 import type { Pathfinder } from '../search/pathfinder';
 import { NO_BOUND } from '../search/query';
-import { settlementOn } from './names';
+import { settlementsOn } from './names';
 import { isDrivingRoad } from './seeds';
 
 const HALF = { longestM: 18_000, mostCost: 2600 };
@@ -66,7 +66,7 @@ function growAtPar(
       peakM[label] = Math.max(peakM[parent], worthM[label]);
       if (peakM[label] - worthM[label] > MOST_SETBACK_M) lengthM[label] = Infinity;
       const endM =
-        (settlementOn(graph, segment) ? WORTH_M.endInPlace : 0) +
+        (settlementsOn(graph, segment).length > 0 ? WORTH_M.endInPlace : 0) +
         (graph.segmentClass[segment] <= RoadClass.secondary ? WORTH_M.endOnMainRoad : 0);
       if (worthM[label] + endM > bestM) [best, bestM] = [label, worthM[label] + endM];
     }

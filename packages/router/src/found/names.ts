@@ -1,7 +1,7 @@
 import type { LatLng } from '@scenic/core/geo/latLng';
 import { distanceM } from '@scenic/core/geo/measure';
 import type { Directions } from '@scenic/core/routing/directions';
-import { type Landmark, landmarkAt, type LandmarkKind } from '../graph/landmarks';
+import { type Landmark, LANDMARK_KINDS, landmarkAt, type LandmarkKind } from '../graph/landmarks';
 import type { RoadGraph } from '../graph/roadGraph';
 import { textAt } from '../graph/texts';
 import type { Pathfinder } from '../search/pathfinder';
@@ -13,25 +13,20 @@ const PER_SIZE_M = 700;
 const LEAST_ROAD_SHARE = 0.2;
 const NAME_LENGTH = { least: 3, most: 80 };
 
-const sizeOf = ({ kind }: Landmark): number => SETTLEMENTS.indexOf(kind);
-
-/** The biggest place that a segment passes through. */
-export function settlementOn(graph: RoadGraph, segment: number): Landmark | undefined {
-  let biggest: Landmark | undefined;
+/** The places that a segment passes through. */
+export function settlementsOn(graph: RoadGraph, segment: number): Landmark[] {
+  const places: Landmark[] = [];
   for (let row = graph.segmentFirstLandmark[segment]; row < graph.segmentFirstLandmark[segment + 1]; row++) {
-    const landmark = landmarkAt(graph, row);
-    if (sizeOf(landmark) > (biggest ? sizeOf(biggest) : -1)) biggest = landmark;
+    if (SETTLEMENTS.includes(LANDMARK_KINDS[graph.landmarkKind[row]])) places.push(landmarkAt(graph, row));
   }
-  return biggest;
+  return places;
 }
 
 function placeNear({ graph, index }: Pathfinder, end: LatLng, besides?: string): string | undefined {
   let [name, nearestM] = [undefined as string | undefined, PLACE_WITHIN_M];
-  for (const segment of index.segmentsAround(end, 2 * PLACE_WITHIN_M)) {
-    const place = settlementOn(graph, segment);
-    if (!place || place.name === besides) continue;
-    const awayM = distanceM(end, place) - PER_SIZE_M * sizeOf(place);
-    if (awayM < nearestM) [name, nearestM] = [place.name, awayM];
+  for (const place of index.segmentsAround(end, 2 * PLACE_WITHIN_M).flatMap((near) => settlementsOn(graph, near))) {
+    const awayM = distanceM(end, place) - PER_SIZE_M * SETTLEMENTS.indexOf(place.kind);
+    if (awayM < nearestM && place.name !== besides) [name, nearestM] = [place.name, awayM];
   }
   return name;
 }

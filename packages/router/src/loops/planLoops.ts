@@ -99,7 +99,7 @@ export function planLoops(roamer: Roamer, tree: WayTree, request: LoopsRequest):
   const gauge = request.lengthKm === undefined ? 'seconds' : 'metres';
   const taste = new Taste(graph, request, 'roundTrip');
   for (const leastTier of [Tier.lane, Tier.backStreet]) {
-    const outing: Outing = { trip, taste, gauge, leastTier, price: PRICE[gauge], hasFreeEnds: false };
+    const outing: Outing = { trip, taste, gauge, leastTier, price: PRICE[gauge], isRoundTrip: true };
     const plans = findLoops(roamer, tree, outing, start, request).map(({ leg }) => ({
       trip,
       waypoints: [request.start, request.start],

@@ -42,7 +42,7 @@ export class Marks {
 
 /** Of a road's joy, what is left the second time in one reply; and what a metre costs the second time in one route. */
 const OFFERED_SHARE = 0.25;
-const REPEATED_PER_M = -0.6;
+export const REPEATED_PER_M = -0.6;
 
 export function markedJoy(graph: RoadGraph, taste: Taste, marks: Marks, segment: number): number {
   const mark = marks.bits[segment];

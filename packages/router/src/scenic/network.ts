@@ -6,7 +6,7 @@ import { turnTimeS } from '../rules/turnTime';
 import { grown, MinHeap } from '../search/minHeap';
 import type { EdgePoint } from '../search/path';
 import { isOpenRoad } from './legality';
-import { directionMark, Mark, markedJoy, type Marks, ON_STRETCH } from './marks';
+import { directionMark, Mark, markedJoy, type Marks, ON_STRETCH, REPEATED_PER_M } from './marks';
 import { NodeNumbers } from './nodeNumbers';
 import type { Taste } from './taste';
 
@@ -24,6 +24,8 @@ export interface Area {
   /** No more than what it takes to get from `from` to a node. */
   readonly leastTo: (node: number) => number;
   readonly leastTier: Tier;
+  /** Arriving on this edge would drive the route's beginning again, backwards. */
+  readonly retracingEdge: number;
   /** About when the trip is here, for roads that are open only at times. */
   readonly elapsedS: number;
 }
@@ -85,6 +87,7 @@ export class Network {
     heap.clear();
     for (const { edge, atM } of area.to) {
       const link = this.addPart(edge, atM, NONE);
+      if (edge === area.retracingEdge) this.joy[link] += REPEATED_PER_M * atM;
       this.toGo[link] = 0;
       heap.push(link, 0);
     }

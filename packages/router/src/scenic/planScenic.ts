@@ -22,7 +22,14 @@ export function planScenic(roamer: Roamer, fastest: Plan, request: DirectionsReq
   const allowance = 1 + (request.extraTimePct ?? DEFAULT_EXTRA_TIME_PCT) / 100;
   const budgetS = secondsOf(...fastest.path.legs) * allowance - ROUNDING_S;
   const taste = new Taste(graph, request, 'journey');
-  const outing: Outing = { trip, taste, gauge: 'seconds', leastTier: Tier.lane, price: PRICE_PER_S, hasFreeEnds: true };
+  const outing: Outing = {
+    trip,
+    taste,
+    gauge: 'seconds',
+    leastTier: Tier.lane,
+    price: PRICE_PER_S,
+    isRoundTrip: false,
+  };
   const rate = (joy: number, spendS: number) => joy - PRICE_PER_S * spendS;
 
   const stretchCounts = fastest.path.legs.map((leg) => Math.ceil((secondsOf(leg) * allowance) / LONGEST_STRETCH_S));

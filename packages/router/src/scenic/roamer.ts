@@ -8,8 +8,8 @@ import { drivenM, type EdgePoint, type Leg } from '../search/path';
 import type { Pathfinder } from '../search/pathfinder';
 import { doublingBack } from './doublingBack';
 import { firstFault } from './legality';
-import { directionMark, Mark, markedJoy, Marks, ON_STRETCH } from './marks';
-import { type Area, type Gauge, Network } from './network';
+import { directionMark, Mark, markedJoy, Marks, ON_STRETCH, REPEATED_PER_M } from './marks';
+import { type Area, type Gauge, Network, NONE } from './network';
 import { spendOf } from './stretches';
 import { Sweep } from './sweep';
 import type { Taste } from './taste';
@@ -22,8 +22,8 @@ export interface Outing {
   readonly leastTier: Tier;
   /** The joy that a unit of the gauge has to buy. */
   readonly price: number;
-  /** Whether the route may set off, and arrive, in the other direction. */
-  readonly hasFreeEnds: boolean;
+  /** A round trip keeps the direction in which it sets off, and had best come home from the other side. */
+  readonly isRoundTrip: boolean;
   /** Earlier answers to the same request, whose roads please less. */
   readonly offered?: readonly Leg[];
 }
@@ -68,7 +68,7 @@ export class Roamer {
 
     const isChosen = (edge: number) => !(marks.bits[edge >> 1] & ON_STRETCH);
     let best = stretch;
-    let bestRating = rate(this.joyOf(outing.taste, stretch), spendOf(graph, [stretch], outing.gauge));
+    let bestRating = rate(this.joyOf(area, stretch), spendOf(graph, [stretch], outing.gauge));
 
     for (let tries = 0; tries < MOST_TRIES; tries++) {
       const found = this.bestIn(area, outing.price, rate);
@@ -101,8 +101,9 @@ export class Roamer {
   }
 
   /** As the network counts it. */
-  private joyOf(taste: Taste, stretch: Leg): number {
+  private joyOf({ taste, retracingEdge }: Area, stretch: Leg): number {
     let joy = taste.ofLeg(stretch);
+    if (stretch.edges.at(-1) === retracingEdge) joy += REPEATED_PER_M * stretch.endM;
     for (const edge of stretch.edges.slice(1, -1)) {
       joy += markedJoy(this.graph, taste, this.marks, edge >> 1) - taste.ofSegment(edge >> 1);
     }
@@ -133,20 +134,23 @@ export class Roamer {
 
   private areaOf(outing: Outing, stretches: readonly Leg[], index: number, limit: number): Area {
     const { graph } = this;
-    const { trip, taste, gauge, leastTier, hasFreeEnds } = outing;
+    const { trip, taste, gauge, leastTier, isRoundTrip } = outing;
     const stretch = stretches[index];
     const startS = spendOf(graph, stretches.slice(0, index), 'seconds');
     const lengthS = spendOf(graph, [stretch], 'seconds');
     const ways = (edge: number, atM: number, isFree: boolean, burden: (edge: number) => number): EdgePoint[] => {
       const turned = { edge: edge ^ 1, atM: Math.max(0, edgeLengthM(graph, edge) - atM) };
-      return hasFreeEnds && isFree && burden(edge ^ 1) <= burden(edge) ? [{ edge, atM }, turned] : [{ edge, atM }];
+      return isFree && burden(edge ^ 1) <= burden(edge) ? [{ edge, atM }, turned] : [{ edge, atM }];
     };
-    const from = ways(stretch.edges[0], stretch.startM, index === 0, (edge) => trip.runningFactor(edge, 0));
+    const from = ways(stretch.edges[0], stretch.startM, index === 0 && !isRoundTrip, (edge) =>
+      trip.runningFactor(edge, 0),
+    );
     const to = ways(stretch.edges.at(-1)!, stretch.endM, index === stretches.length - 1, (edge) =>
       trip.entryCost(edge, startS + lengthS),
     );
     const leastTo = this.leastFrom(from, gauge);
-    return { trip, taste, gauge, leastTier, from, to, limit, leastTo, elapsedS: startS + lengthS / 2 };
+    const retracingEdge = isRoundTrip ? stretches[0].edges[0] ^ 1 : NONE;
+    return { trip, taste, gauge, leastTier, from, to, limit, leastTo, retracingEdge, elapsedS: startS + lengthS / 2 };
   }
 
   private leastFrom(from: readonly EdgePoint[], gauge: Gauge): (node: number) => number {
