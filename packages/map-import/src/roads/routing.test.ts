@@ -274,6 +274,23 @@ describe('waypoints', () => {
     expect(map.waysOf(map.router.directions({ style: 'fastest', waypoints }))).toEqual(['AB', 'BIJC', 'CD']);
   });
 
+  test('a dragged point is driven through where a stop would be left the way it was reached', () => {
+    const drawing = `
+      A1B-C2D
+        G
+        3
+
+
+        E-F`;
+    const map = importDrawing(drawing, { cellM: 2000, ways: { AB: road, BC: road, CD: road, BG: road, GEFC: road } });
+    const waysVia = (shaping: boolean) => {
+      const waypoints = [map.at('1'), { ...map.at('3'), shaping }, map.at('2')];
+      return map.waysOf(map.router.directions({ style: 'fastest', waypoints }));
+    };
+    expect(waysVia(false)).toEqual(['AB', 'BG', 'GEFC', 'BG', 'BC', 'CD']);
+    expect(waysVia(true)).toEqual(['AB', 'BG', 'GEFC', 'CD']);
+  });
+
   test('refusals name the waypoint, and tell a missing map from a missing road', () => {
     const map = importDrawing('A1-3B     C-2D', { cellM: 500, ways: { AB: road, CD: road } });
     const far = { ...offsetByM(map.at('1'), 0, 9000), name: 'Faraway' };

@@ -58,11 +58,13 @@ export function planFastest(finder: Pathfinder, waypoints: readonly Waypoint[], 
   const snapped = snapWaypoints(finder, waypoints, options);
   const trip = Trip.from(finder.graph, options, snapped[0].segment);
   const nearest = settleShapingPoints(finder, trip, waypoints, snapped);
+  const isShaping = waypoints.map(({ shaping = false }) => shaping);
   let points = nearest;
-  let path = finder.findPath({ trip, profile: 'fastest', points });
+  let path = finder.findPath({ trip, profile: 'fastest', points, isShaping });
   if ('unreachable' in path) {
     points = ontoOpenRoads(finder, trip, waypoints, nearest);
-    if (points.some((point, i) => point !== nearest[i])) path = finder.findPath({ trip, profile: 'fastest', points });
+    if (points.some((point, i) => point !== nearest[i]))
+      path = finder.findPath({ trip, profile: 'fastest', points, isShaping });
   }
   if ('unreachable' in path) {
     const failedLeg = points.slice(path.unreachable - 1, path.unreachable + 1);

@@ -24,11 +24,22 @@ const LAST_RESORT_STEPS = 500_000;
 export interface PathQuery extends Pick<Query, 'trip' | 'profile' | 'extraCost'> {
   readonly points: readonly RoadPoint[];
   readonly headingDeg?: number | null;
+  /** Which points are to be driven through, rather than visited and left the same way. */
+  readonly isShaping?: readonly boolean[];
 }
 
 /** The index of the first point that cannot be reached from the one before. */
 export interface Unreachable {
   readonly unreachable: number;
+}
+
+/** Driving back the way one came costs this many times its time on top, so that a way through wins if there is one. */
+const RETRACING_FACTOR = 5;
+
+function againstRetracing(graph: RoadGraph, { edges }: Leg, extraCost: Query['extraCost']): Query['extraCost'] {
+  const driven = new Set(edges);
+  return (edge, fromEdge) =>
+    (extraCost?.(edge, fromEdge) ?? 0) + (driven.has(edge ^ 1) ? RETRACING_FACTOR * graph.edgeDurationS[edge] : 0);
 }
 
 /** A graph with the working memory to search it. Each thread needs its own, and runs one search at a time. */
@@ -70,10 +81,11 @@ export class Pathfinder {
   }
 
   /** The cheapest way through all the points. It turns round at one only where driving on would cost more. */
-  findPath({ points, headingDeg, ...rules }: PathQuery): Path | Unreachable {
+  findPath({ points, headingDeg, isShaping, ...asked }: PathQuery): Path | Unreachable {
     const { graph } = this;
     let from = departuresFrom(graph, points[0], headingDeg);
     let legsBefore: Leg[][] = from.map(() => []);
+    let rules = asked;
     for (let i = 1; ; i++) {
       const isLast = i === points.length - 1;
       const found = this.find({ ...rules, from, to: arrivalsAt(graph, points[i]), slack: isLast ? 0 : U_TURN_COST });
@@ -84,6 +96,7 @@ export class Pathfinder {
       const [best] = found;
       from = [...found, { ...turnedRound(graph, best), cost: best.cost + U_TURN_COST, elapsedS: best.elapsedS }];
       legsBefore = [...legs, legs[0]];
+      rules = isShaping?.[i] ? { ...asked, extraCost: againstRetracing(graph, best.leg, asked.extraCost) } : asked;
     }
   }
 
