@@ -1,5 +1,6 @@
 import { type CodeSender, createCodeSender } from './accounts/codeSender';
 import { type Keys, loadKeys } from './accounts/keys';
+import { createRealtime, type Realtime } from './realtime/realtime';
 import { type Routing, startRouting } from './routing/routing';
 import { localSuggester } from './suggestions/localSuggester';
 import type { RouteSuggester } from './suggestions/suggester';
@@ -16,6 +17,7 @@ export interface Services extends Omit<Installation, 'close'> {
   keys: Keys;
   jobs: Jobs;
   notifier: Notifier;
+  realtime: Realtime;
   suggester: RouteSuggester;
   codeSender: CodeSender;
   map: LiveMap;
@@ -31,6 +33,8 @@ export async function startServices(
   const limits = createRateLimits(settings);
   const keys = await loadKeys(db, settings.SCENIC_SECRET);
   const codeSender = createCodeSender(settings, log);
+  const realtime = createRealtime({ ...installation, keys });
+  onClose(realtime.close);
   const map = await followActiveMap(installation);
   onClose(map.close);
   const routing = await startRouting(map, settings.SCENIC_ROUTING_THREADS);
@@ -48,6 +52,7 @@ export async function startServices(
     map,
     routing,
     jobs,
+    realtime,
     notifier: inAppNotifier,
   };
   await jobs.work(services);

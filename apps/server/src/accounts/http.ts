@@ -16,8 +16,9 @@ export const authHandlers = api.auth.router({
     const profile = await findOrCreateProfile(context.db, input.email);
     return { token: await startSession(context, profile.id), profile };
   }),
-  signOut: userApi.auth.signOut.handler(async ({ context: { db, session } }) => {
+  signOut: userApi.auth.signOut.handler(async ({ context: { db, session, realtime } }) => {
     await endSession(db, session.id);
+    realtime.disconnect(session.id);
     return DONE;
   }),
 });
@@ -25,8 +26,9 @@ export const authHandlers = api.auth.router({
 export const profileHandlers = api.profile.router({
   get: userApi.profile.get.handler(({ context: { db, userId } }) => readProfile(db, userId)),
   update: userApi.profile.update.handler(({ input, context: { db, userId } }) => updateProfile(db, userId, input)),
-  delete: userApi.profile.delete.handler(async ({ context: { db, userId } }) => {
+  delete: userApi.profile.delete.handler(async ({ context: { db, userId, realtime } }) => {
     await deleteAccount(db, userId);
+    realtime.disconnect(userId);
     return DONE;
   }),
   regions: api.profile.regions.handler(({ input }) => ({ regions: regionsOf(input.country) })),

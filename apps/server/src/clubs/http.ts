@@ -13,10 +13,15 @@ export const clubsHandlers = api.clubs.router({
   invitation: clubs.invitation.handler(({ input, context: { db, userId, guest } }) =>
     readInvitation(db, { ...input, userId, guest }),
   ),
-  join: clubs.join.handler(({ input, context: { db, userId, guest } }) => joinClub(db, { ...input, userId, guest })),
+  join: clubs.join.handler(async ({ input, context: { db, userId, guest, realtime } }) => {
+    const club = await joinClub(db, { ...input, userId, guest });
+    await realtime.clubChanged(club.id);
+    return club;
+  }),
   get: clubs.get.handler(({ input, context: { db, userId } }) => readClub(db, userId, input.clubId)),
-  update: clubs.update.handler(async ({ input: { clubId, ...fields }, context: { db, userId } }) => {
+  update: clubs.update.handler(async ({ input: { clubId, ...fields }, context: { db, userId, realtime } }) => {
     await updateClub(db, userId, clubId, fields);
+    await realtime.clubChanged(clubId);
     return DONE;
   }),
   delete: clubs.delete.handler(async ({ input, context: { db, userId } }) => {
@@ -29,16 +34,19 @@ export const clubsHandlers = api.clubs.router({
   members: clubs.members.handler(async ({ input, context: { db, userId } }) => ({
     items: await listMembers(db, userId, input.clubId),
   })),
-  removeMember: clubs.removeMember.handler(async ({ input, context: { db, userId } }) => {
+  removeMember: clubs.removeMember.handler(async ({ input, context: { db, userId, realtime } }) => {
     await removeMember(db, userId, input.clubId, input.userId);
+    await realtime.clubChanged(input.clubId, input.userId);
     return DONE;
   }),
-  transfer: clubs.transfer.handler(async ({ input, context: { db, userId } }) => {
+  transfer: clubs.transfer.handler(async ({ input, context: { db, userId, realtime } }) => {
     await transferClub(db, userId, input.clubId, input.userId);
+    await realtime.clubChanged(input.clubId);
     return DONE;
   }),
-  leave: clubs.leave.handler(async ({ input, context: { db, userId } }) => {
+  leave: clubs.leave.handler(async ({ input, context: { db, userId, realtime } }) => {
     await leaveClub(db, userId, input.clubId);
+    await realtime.clubChanged(input.clubId, userId);
     return DONE;
   }),
 });

@@ -1,6 +1,7 @@
 import type { Club, ClubMember } from '@scenic/core/clubs/contract';
 import { sql } from 'kysely';
 import type { Db } from '../db/schema';
+import { isNotBlocked } from '../moderation/blocks';
 import { noSuchClub, requireMember } from './membership';
 
 export const MEMBER_COUNT = sql<number>`(select count(*) from club_members where club_id = clubs.id)`.as('memberCount');
@@ -22,6 +23,7 @@ const clubsOf = (db: Db, userId: string) =>
         .whereRef('clubMessages.clubId', '=', 'clubs.id')
         .whereRef('number', '>', 'me.readNumber')
         .where('authorId', '!=', userId)
+        .where(isNotBlocked(userId, 'clubMessages.authorId'))
         .$asScalar()
         .$notNull()
         .as('unreadCount'),

@@ -1,6 +1,8 @@
 import { accountsMigration } from '../accounts/tables';
 import { clubsMigration } from '../clubs/tables';
 import { commentsMigration } from '../comments/tables';
+import { groupDrivesMigration } from '../groupDrives/tables';
+import { realtimeMigration } from '../realtime/tables';
 import { libraryMigration } from '../library/tables';
 import { notificationsMigration } from '../notifications/tables';
 import { feedMigration } from '../feed/tables';
@@ -37,6 +39,8 @@ export const MIGRATIONS: Migration[] = [
   feedMigration,
   mediaMigration,
   clubsMigration,
+  realtimeMigration,
+  groupDrivesMigration,
   placesMigration,
   routesMigration,
 ];

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { ClubTables } from '../clubs/tables';
 import type { CommentTables } from '../comments/tables';
+import type { GroupDriveTables } from '../groupDrives/tables';
 import type { LibraryTables } from '../library/tables';
 import type { NotificationTables } from '../notifications/tables';
 import type { FeedTables } from '../feed/tables';
@@ -22,6 +23,7 @@ export type Database = MapTables &
   NotificationTables &
   OpinionTables &
   ClubTables &
+  GroupDriveTables &
   CommentTables &
   FeedTables &
   MediaTables &

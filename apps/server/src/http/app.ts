@@ -69,6 +69,7 @@ export async function createApp(services: Services, { web }: { web: boolean }): 
     addProcedures(scope, handlers, services);
   });
   for (const addRoutes of PLAIN_ROUTES) await app.register(async (scope) => addRoutes(scope, services));
+  services.realtime.attach(app);
   if (web) {
     await addWebApp(app, '/app', settings.SCENIC_WEB_DIR);
     app.get('/', (_request, reply) => reply.redirect('/app/'));

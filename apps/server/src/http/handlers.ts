@@ -1,4 +1,7 @@
 import { authHandlers, profileHandlers } from '../accounts/http';
+import { chatHandlers } from '../chat/http';
+import { convoyHandlers } from '../convoy/http';
+import { groupDrivesHandlers } from '../groupDrives/http';
 import { clubsHandlers } from '../clubs/http';
 import { commentsHandlers } from '../comments/http';
 import { crashesHandler } from '../crashes/http';
@@ -23,6 +26,9 @@ export const handlers = {
   notifications: notificationsHandlers,
   opinions: opinionsHandlers,
   clubs: clubsHandlers,
+  chat: chatHandlers,
+  groupDrives: groupDrivesHandlers,
+  convoy: convoyHandlers,
   comments: commentsHandlers,
   moderation: moderationHandlers,
   suggestions: suggestionsHandler,

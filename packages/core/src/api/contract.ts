@@ -1,4 +1,7 @@
 import { authContract, profileContract } from '../accounts/contract';
+import { chatContract } from '../chat/contract';
+import { convoyContract } from '../convoy/contract';
+import { groupDrivesContract } from '../groupDrives/contract';
 import { clubsContract } from '../clubs/contract';
 import { commentsContract } from '../comments/contract';
 import { crashesContract } from '../crashes/contract';
@@ -23,6 +26,9 @@ export const contract = {
   notifications: notificationsContract,
   opinions: opinionsContract,
   clubs: clubsContract,
+  chat: chatContract,
+  groupDrives: groupDrivesContract,
+  convoy: convoyContract,
   comments: commentsContract,
   moderation: moderationContract,
   suggestions: suggestionsContract,
