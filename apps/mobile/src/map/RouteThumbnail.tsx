@@ -42,6 +42,7 @@ export function RouteThumbnail({ route: { overviewPolyline, markers }, size }: R
   return (
     <View aria-hidden style={[styles.plate, { width: size, height: size }]}>
       <Image
+        priority="low"
         source={`${serverUrl}/map/picture.webp?bounds=${bounds}&width=${pixels}&height=${pixels}&scheme=${scheme}`}
         style={StyleSheet.absoluteFill}
       />

@@ -18,15 +18,15 @@ const AnswerSchema = v.object({
 });
 type Answer = v.InferOutput<typeof AnswerSchema>;
 
+const NO_ANSWER: Answer = { request: '', mode: 'trip', routes: [] };
+
 /** On the device, so that a route planned at home is still there where the signal is not. */
 const useLastAnswer = createKeptStore<Answer>({
   name: 'plannedRoutes',
   version: 1,
   schema: AnswerSchema,
-  initial: { request: '', mode: 'trip', routes: [] },
+  initial: NO_ANSWER,
 });
-
-const NO_ROUTES: Directions[] = [];
 
 async function fetchRoutes(request: PlanRequest, signal: AbortSignal): Promise<Directions[]> {
   if (request.mode === 'loop') return (await api.routing.loops(request.loops, { signal })).loops;
@@ -67,13 +67,15 @@ export function usePlannedRoutes(): PlannedRoutes {
         })
       : skipToken,
   });
+  const isComplete = request !== null;
   useEffect(() => {
     if (data) useLastAnswer.setState(data);
-  }, [data]);
+    else if (!isComplete) useLastAnswer.setState(NO_ANSWER);
+  }, [data, isComplete]);
 
   // A plan that cannot be driven must not show a line. Any other failure leaves the last one standing.
   const answer = request && !isImpossible(error) ? (data ?? last) : undefined;
-  const routes = answer?.mode === plan.mode ? answer.routes : NO_ROUTES;
+  const routes = answer?.mode === plan.mode ? answer.routes : NO_ANSWER.routes;
   return {
     routes,
     chosen: chosenOf(routes, plan),
