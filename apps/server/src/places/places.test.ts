@@ -133,6 +133,7 @@ describe('GET /geocode', () => {
     ['cafe d’ete', "Café d'Été"],
     ['strasse des 17 juni', 'Straße des 17. Juni'],
     ['Haupt Str. 12A', 'Hauptstraße 12 a'],
+    ['haupt strase 14 mühlbach', 'Hauptstraße 14'],
     ['hauptsrtasse14', 'Hauptstraße 14'],
     ['14 Hauptstrasse, 69434 Mühlbach', '14 Hauptstraße'],
     ['Hauptstraße Nr. 99', 'Hauptstraße'],

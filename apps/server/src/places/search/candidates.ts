@@ -5,7 +5,7 @@ import type { Db } from '../../db/schema';
 import type { PlaceTables } from '../tables';
 import { isNumber, isOptional } from './phrase';
 import { cellTermsAround, TERM } from './terms';
-import { respellingsOf, spaceSlipsOf } from './typos';
+import { isOneSlipAway, respellingsOf, spaceSlipsOf } from './typos';
 
 export type Candidate = Pick<
   PlaceTables['places'],
@@ -36,6 +36,8 @@ function runsOf(words: readonly string[], allowTypo: boolean) {
       const spellings = [run.join('')];
       if (allowTypo && run.length === 1) spellings.push(...typosOf(run[0]));
       else if (allowTypo && (start === 0 || start + run.length === words.length)) spellings.push(...spaceSlipsOf(run));
+      // Germans write this word apart or joined as they please, so a typo in it often comes with a wrong space.
+      if (allowTypo && isOneSlipAway(run.at(-1)!, 'strasse')) spellings.push(`${run.slice(0, -1).join('')}strasse`);
       return { start, end: start + run.length, terms: spellings.flatMap(readingsOf).map(TERM.whole) };
     }),
   );
