@@ -1,3 +1,4 @@
+import type { Disk } from 'flydrive';
 import { type CodeSender, createCodeSender } from './accounts/codeSender';
 import { type Keys, loadKeys } from './accounts/keys';
 import { createRealtime, type Realtime } from './realtime/realtime';
@@ -9,6 +10,7 @@ import { type Jobs, startJobs } from './jobs/jobs';
 import { inAppNotifier, type Notifier } from './notifications/notifier';
 import { createRateLimits, type RateLimits } from './http/rateLimits';
 import type { Installation } from './installation';
+import { openMediaStore } from './media/store';
 import { followActiveMap, type LiveMap } from './maps/liveMap';
 
 /** What lives as long as the server does. Handlers find it in their context. */
@@ -16,6 +18,7 @@ export interface Services extends Omit<Installation, 'close'> {
   limits: RateLimits;
   keys: Keys;
   jobs: Jobs;
+  media: Disk;
   notifier: Notifier;
   realtime: Realtime;
   suggester: RouteSuggester;
@@ -49,6 +52,7 @@ export async function startServices(
     keys,
     codeSender,
     suggester: localSuggester,
+    media: await openMediaStore(settings),
     map,
     routing,
     jobs,

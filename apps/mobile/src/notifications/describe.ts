@@ -16,6 +16,8 @@ export function describeNotification({ event, actor }: Notification): Descriptio
   const { t } = i18n;
   const name = actor?.displayName ?? '';
   switch (event.type) {
+    case 'postComment':
+      return { icon: MessageCircle, text: t('notifications.postComment', { name }), path: `posts/${event.postId}` };
     case 'routeComment':
       return { icon: MessageCircle, text: t('notifications.routeComment', { name }), path: `routes/${event.routeId}` };
   }

@@ -1,5 +1,6 @@
 import { DONE } from '@scenic/core/api/done';
 import { api } from '../http/context';
+import { sweepMedia } from '../media/sweep';
 import { userApi } from './access';
 import { issueCode, redeemCode } from './codes';
 import { deleteAccount, findOrCreateProfile, readProfile, updateProfile } from './profiles';
@@ -26,9 +27,10 @@ export const authHandlers = api.auth.router({
 export const profileHandlers = api.profile.router({
   get: userApi.profile.get.handler(({ context: { db, userId } }) => readProfile(db, userId)),
   update: userApi.profile.update.handler(({ input, context: { db, userId } }) => updateProfile(db, userId, input)),
-  delete: userApi.profile.delete.handler(async ({ context: { db, userId, realtime } }) => {
+  delete: userApi.profile.delete.handler(async ({ context: { db, userId, realtime, jobs } }) => {
     await deleteAccount(db, userId);
     realtime.disconnect(userId);
+    await jobs.send(db, sweepMedia, {});
     return DONE;
   }),
   regions: api.profile.regions.handler(({ input }) => ({ regions: regionsOf(input.country) })),

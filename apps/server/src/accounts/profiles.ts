@@ -13,11 +13,13 @@ const toProfile = (user: Selectable<AccountTables['users']>): Profile => ({
   createdAt: user.createdAt.toISOString(),
 });
 
+/** Others see the name, so it must give nothing of the address away. */
+export const anonymousName = (): string => `Driver ${randomInt(1000, 10_000)}`;
+
 export async function findOrCreateProfile(db: Db, email: string): Promise<Profile> {
   const user = await db
     .insertInto('users')
-    // Others see the name, so it must give nothing of the address away.
-    .values({ ...DEFAULT_SETTINGS, email, displayName: `Driver ${randomInt(1000, 10_000)}` })
+    .values({ ...DEFAULT_SETTINGS, email, displayName: anonymousName() })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returningAll()
     .executeTakeFirstOrThrow();

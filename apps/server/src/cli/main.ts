@@ -6,10 +6,11 @@ import { flagsCommand } from './flags';
 import { mapsCommand } from './maps';
 import { loopCommand, routeCommand } from './route';
 import { replayCommand } from './replay';
+import { reportsCommand } from './reports';
 import { serveCommand } from './serve';
 
 /** Each loads its heavy modules inside its action, so that `--help` and the other commands start quickly. */
-const COMMANDS = [serveCommand, mapsCommand, routeCommand, loopCommand, replayCommand, flagsCommand];
+const COMMANDS = [serveCommand, mapsCommand, routeCommand, loopCommand, replayCommand, flagsCommand, reportsCommand];
 
 const program = new Command('scenic').description('Finds beautiful roads and guides you along them.').version(version);
 for (const command of COMMANDS) program.addCommand(command());

@@ -4,7 +4,9 @@ import type { Migration } from '../db/schema';
 export interface CommentTables {
   comments: {
     id: string;
-    routeId: string;
+    /** One of these two is set. */
+    routeId: string | null;
+    postId: string | null;
     authorId: string;
     text: string;
     position: Generated<number>;

@@ -1,7 +1,9 @@
 import fastifyCors from '@fastify/cors';
 import { Refusal } from '@scenic/core/api/errors';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { addAccountExport } from '../accounts/export';
 import { addGpxImport } from '../gpx/http';
+import { addMedia } from '../media/http';
 import type { Services } from '../services';
 import { addTiles } from '../tiles/http';
 import { replyWithFailure } from './failures';
@@ -24,6 +26,8 @@ const PLAIN_ROUTES: ((app: FastifyInstance, services: Services) => void | Promis
   addTiles,
   addOpenApi,
   addGpxImport,
+  addMedia,
+  addAccountExport,
 ];
 
 /** For all that is not a page: nothing in it may run, or be taken for another type. */

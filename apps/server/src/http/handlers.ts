@@ -5,6 +5,7 @@ import { groupDrivesHandlers } from '../groupDrives/http';
 import { clubsHandlers } from '../clubs/http';
 import { commentsHandlers } from '../comments/http';
 import { crashesHandler } from '../crashes/http';
+import { feedHandlers } from '../feed/http';
 import { flagsHandler } from '../flags/http';
 import { libraryHandlers } from '../library/http';
 import { moderationHandlers } from '../moderation/http';
@@ -30,6 +31,7 @@ export const handlers = {
   groupDrives: groupDrivesHandlers,
   convoy: convoyHandlers,
   comments: commentsHandlers,
+  feed: feedHandlers,
   moderation: moderationHandlers,
   suggestions: suggestionsHandler,
   flags: flagsHandler,

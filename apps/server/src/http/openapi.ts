@@ -1,6 +1,7 @@
 import { contract } from '@scenic/core/api/contract';
 import { ERROR_STATUS } from '@scenic/core/api/errors';
 import { gpxContract } from '@scenic/core/gpx/contract';
+import { mediaContract } from '@scenic/core/media/contract';
 import type { FastifyInstance } from 'fastify';
 import { version } from '../../../../package.json';
 
@@ -11,7 +12,7 @@ async function describeApi(): Promise<object> {
   ]);
   const generator = new OpenAPIGenerator({ schemaConverters: [new Converter({ errorMode: 'ignore' })] });
   const document = await generator.generate(
-    { ...contract, gpx: gpxContract },
+    { ...contract, gpx: gpxContract, media: mediaContract },
     {
       info: { title: 'Scenic Driving Route', version },
       components: {

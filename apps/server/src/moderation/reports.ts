@@ -12,10 +12,10 @@ export type Report = Selectable<ModerationTables['reports']>;
 export function report(db: Db, reporterId: string, input: ReportTarget & { reason: ReportReason }): Promise<void> {
   return asUser(db, reporterId, async (transaction) => {
     const found = await REPORTABLE[input.targetType].find(transaction, reporterId, input.targetId);
-    if (!found) throw new Refusal('NOT_FOUND', 'There is no such thing to report');
+    if (!found?.authorId) throw new Refusal('NOT_FOUND', 'There is no such thing to report');
     await transaction
       .insertInto('reports')
-      .values({ ...input, ...found, reporterId })
+      .values({ ...input, reporterId, authorId: found.authorId, excerpt: found.text })
       .onConflict((conflict) =>
         conflict.columns(['targetId', 'targetType', 'reporterId']).doUpdateSet({ reason: input.reason }),
       )

@@ -4,6 +4,8 @@ import type { Language } from '@scenic/core/profile/settings';
 import type { RouteDetail, RouteSummary } from '@scenic/core/routes/route';
 import { type Expression, expressionBuilder, type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely';
 import type { Database, Db } from '../db/schema';
+import { isInAudience } from '../feed/audience';
+import { isNotBlocked } from '../moderation/blocks';
 import type { RouteTables } from './tables';
 
 const SUMMARY_FIELDS = [
@@ -43,11 +45,16 @@ export function distanceMFrom({ lat, lng }: LatLng): RawBuilder<number> {
   return sql<number>`st_distance(st_closestpoint(routes.footprint, ${here})::geography, ${here}::geography, false)`;
 }
 
-/** Who may open a route: everyone if it is public, and otherwise its owner. */
+/** Who may open a route: everyone if it is public, and otherwise its owner and the audience of the post it was made for. */
 export function isVisibleTo(viewerId: string | undefined): Expression<SqlBool> {
   const where = expressionBuilder<Database, 'routes'>();
   const isPublic = where('routes.visibility', '=', 'public');
-  return viewerId ? isPublic.or('routes.ownerId', '=', viewerId) : isPublic;
+  if (!viewerId) return isPublic;
+  return where.or([
+    isPublic.and(isNotBlocked(viewerId, 'routes.ownerId')),
+    where('routes.ownerId', '=', viewerId),
+    sql<SqlBool>`exists (select from posts where posts.id = routes.post_id and ${isInAudience(viewerId)})`,
+  ]);
 }
 
 export const noSuchRoute = (): Refusal => new Refusal('NOT_FOUND', 'There is no such route');
@@ -71,10 +78,14 @@ export async function readRoute(
 }
 
 /** For all that hangs on a route. In a transaction, the route then stays until it ends. */
-export async function requireVisibleRoute(db: Db, id: string, viewerId: string | undefined): Promise<void> {
-  await db
+export async function requireVisibleRoute(
+  db: Db,
+  id: string,
+  viewerId: string | undefined,
+): Promise<{ ownerId: string | null }> {
+  return db
     .selectFrom('routes')
-    .select('id')
+    .select('ownerId')
     .where('id', '=', id)
     .where(isVisibleTo(viewerId))
     .$if(db.isTransaction, (query) => query.forKeyShare())

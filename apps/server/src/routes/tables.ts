@@ -19,6 +19,8 @@ export interface RouteTables {
     /** Set on users' routes, and on no others. */
     ownerId: string | null;
     visibility: 'private' | 'public';
+    /** Set on a trimmed copy that was made for a post. */
+    postId: string | null;
     /** In Discover. Not so: users' routes, curated ones that are held back or withdrawn, drives no longer found. */
     listed: Generated<boolean>;
     rank: Generated<number>;

@@ -5,6 +5,7 @@ import { groupDrivesContract } from '../groupDrives/contract';
 import { clubsContract } from '../clubs/contract';
 import { commentsContract } from '../comments/contract';
 import { crashesContract } from '../crashes/contract';
+import { feedContract } from '../feed/contract';
 import { flagsContract } from '../flags/contract';
 import { libraryContract } from '../library/contract';
 import { moderationContract } from '../moderation/contract';
@@ -30,6 +31,7 @@ export const contract = {
   groupDrives: groupDrivesContract,
   convoy: convoyContract,
   comments: commentsContract,
+  feed: feedContract,
   moderation: moderationContract,
   suggestions: suggestionsContract,
   flags: flagsContract,

@@ -9,7 +9,7 @@ import { RouteIdSchema } from '../routes/route';
 export const COMMENT_LENGTH = { min: 1, max: 500 } as const;
 export const CommentTextSchema = typedText(COMMENT_LENGTH);
 
-export const CommentTargetSchema = v.object({ targetType: v.picklist(['route']), targetId: RouteIdSchema });
+export const CommentTargetSchema = v.object({ targetType: v.picklist(['route', 'post']), targetId: RouteIdSchema });
 export type CommentTarget = v.InferOutput<typeof CommentTargetSchema>;
 
 export const CommentSchema = v.object({

@@ -12,9 +12,9 @@ export const MAX_SAVED_ROUTES = 2000;
 
 const id = RouteIdSchema;
 
-const keptEnds = { keepStart: v.optional(v.boolean(), false), keepEnd: v.optional(v.boolean(), false) };
+export const keptEnds = { keepStart: v.optional(v.boolean(), false), keepEnd: v.optional(v.boolean(), false) };
 
-const WholeDirectionsSchema = v.pipe(
+export const WholeDirectionsSchema = v.pipe(
   DirectionsSchema,
   v.check(
     ({ waypoints, steps, timeMarks }) => [waypoints, steps, timeMarks].every(({ length }) => length >= 2),

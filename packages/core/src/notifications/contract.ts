@@ -9,6 +9,7 @@ import { RouteIdSchema } from '../routes/route';
 /** Facts only: the device words them. An event never quotes the one who caused it, since they may delete their account. */
 export const NotificationEventSchema = v.variant('type', [
   v.object({ type: v.literal('routeComment'), routeId: RouteIdSchema }),
+  v.object({ type: v.literal('postComment'), postId: UuidSchema }),
   v.object({
     type: v.literal('groupDrive'),
     driveId: UuidSchema,
