@@ -9,12 +9,14 @@ import type {
   Reroute,
   RerouteRequest,
 } from '@scenic/core/routing/requests';
+import { cutCorridor } from './corridor/cutCorridor';
 import { describePlan } from './describe/describe';
 import { planFastest } from './directions/fastest';
 import { type FoundDrive, foundDrives } from './found/foundDrives';
 import type { RoadGraph } from './graph/roadGraph';
 import { type Detour, type DetoursRequest, findDetours } from './places/detours';
 import { roadNameAt } from './places/roadName';
+import { type RoadPass, roadPasses } from './places/roadPasses';
 import { type ImportRequest, importRoute } from './match/importRoute';
 import { reroute } from './rejoin/reroute';
 import { runToEnd } from './rejoin/searcher';
@@ -36,6 +38,8 @@ export interface Router {
   importRoute(request: ImportRequest): ImportedRoute;
   detours(request: DetoursRequest): Detour[][];
   roadNameAt(position: LatLng): string | null;
+  roadPasses(): RoadPass[];
+  corridor(polyline: string): Uint8Array<ArrayBuffer>;
 }
 
 /** Threads may share a graph, but each needs a router of its own. */
@@ -50,6 +54,8 @@ export function createRouter(graph: RoadGraph): Router {
     reverse: (request) => runToEnd(reverseRoute(finder, request)),
     importRoute: (request) => runToEnd(importRoute(finder, request)),
     roadNameAt: (position) => roadNameAt(finder, position),
+    roadPasses: () => roadPasses(graph),
+    corridor: (polyline) => cutCorridor(finder, polyline),
     directions: (request) => {
       const fastest = planFastest(finder, request.waypoints, request);
       return describePlan(request.style === 'scenic' ? planScenic(roamer, fastest, request) : fastest);

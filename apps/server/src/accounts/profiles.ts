@@ -4,12 +4,14 @@ import { DEFAULT_SETTINGS } from '@scenic/core/profile/settings';
 import type { Selectable } from 'kysely';
 import { handOverClubs } from '../clubs/clubs';
 import type { Db } from '../db/schema';
+import { streakToday } from '../portfolio/awards';
 import { accountIsGone, asUser } from './asUser';
 import { checkHome } from './regions';
 import type { AccountTables } from './tables';
 
 const toProfile = (user: Selectable<AccountTables['users']>): Profile => ({
   ...user,
+  streakDays: streakToday(user),
   createdAt: user.createdAt.toISOString(),
 });
 

@@ -14,6 +14,8 @@ export interface AccountTables {
     points: Generated<number>;
     streakDays: Generated<number>;
     lastDriveDate: string | null;
+    streakTimeZone: Generated<string>;
+    onLeaderboards: Generated<boolean>;
     createdAt: Generated<Date>;
   };
   /** A token names one of these, so deleting the row ends it at once. */

@@ -1,6 +1,9 @@
 import { accountsMigration } from '../accounts/tables';
 import { clubsMigration } from '../clubs/tables';
 import { commentsMigration } from '../comments/tables';
+import { competeMigration } from '../compete/tables';
+import { drivesMigration } from '../drives/tables';
+import { portfolioMigration } from '../portfolio/tables';
 import { groupDrivesMigration } from '../groupDrives/tables';
 import { realtimeMigration } from '../realtime/tables';
 import { libraryMigration } from '../library/tables';
@@ -43,4 +46,7 @@ export const MIGRATIONS: Migration[] = [
   groupDrivesMigration,
   placesMigration,
   routesMigration,
+  drivesMigration,
+  portfolioMigration,
+  competeMigration,
 ];

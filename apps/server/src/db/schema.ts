@@ -2,6 +2,9 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { ClubTables } from '../clubs/tables';
 import type { CommentTables } from '../comments/tables';
+import type { CompeteTables } from '../compete/tables';
+import type { DriveTables } from '../drives/tables';
+import type { PortfolioTables } from '../portfolio/tables';
 import type { GroupDriveTables } from '../groupDrives/tables';
 import type { LibraryTables } from '../library/tables';
 import type { NotificationTables } from '../notifications/tables';
@@ -25,6 +28,9 @@ export type Database = MapTables &
   ClubTables &
   GroupDriveTables &
   CommentTables &
+  DriveTables &
+  PortfolioTables &
+  CompeteTables &
   FeedTables &
   MediaTables &
   ModerationTables &

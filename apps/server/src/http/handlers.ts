@@ -4,6 +4,9 @@ import { convoyHandlers } from '../convoy/http';
 import { groupDrivesHandlers } from '../groupDrives/http';
 import { clubsHandlers } from '../clubs/http';
 import { commentsHandlers } from '../comments/http';
+import { challengesHandlers, huntsHandlers, leaderboardHandler } from '../compete/http';
+import { drivesHandlers } from '../drives/http';
+import { portfolioHandlers } from '../portfolio/http';
 import { crashesHandler } from '../crashes/http';
 import { feedHandlers } from '../feed/http';
 import { flagsHandler } from '../flags/http';
@@ -31,6 +34,11 @@ export const handlers = {
   groupDrives: groupDrivesHandlers,
   convoy: convoyHandlers,
   comments: commentsHandlers,
+  drives: drivesHandlers,
+  portfolio: portfolioHandlers,
+  challenges: challengesHandlers,
+  hunts: huntsHandlers,
+  leaderboard: leaderboardHandler,
   feed: feedHandlers,
   moderation: moderationHandlers,
   suggestions: suggestionsHandler,

@@ -27,7 +27,7 @@ function furthestFromChord({ points }: MeasuredLine, from: number, to: number) {
 }
 
 /** Douglas-Peucker, worst stretch first, so that it can stop at a number of points. */
-function thinned(line: MeasuredLine): LatLng[] {
+export function thinned(line: MeasuredLine): LatLng[] {
   const stretches = [furthestFromChord(line, 0, line.points.length - 1)];
   while (stretches.length < OVERVIEW_POINTS - 1) {
     const worst = stretches.reduce((a, b) => (b.offM > a.offM ? b : a));

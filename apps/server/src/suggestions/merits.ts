@@ -75,7 +75,9 @@ const byTaste: Judge = (route, { known }) => {
   const liked = closest(known.filter(({ stars }) => stars === null || stars >= 4));
   const disliked = closest(known.filter(({ stars }) => stars !== null && stars <= 2));
   const reason: Reason | undefined =
-    liked?.alike >= 0.65 ? { type: liked.stars ? 'likeRated' : 'likeSaved', name: liked.name } : undefined;
+    liked?.alike >= 0.65
+      ? { type: liked.stars ? 'likeRated' : liked.wasDriven ? 'likeDriven' : 'likeSaved', name: liked.name }
+      : undefined;
   return [{ points: 2 * (liked?.alike ?? 0), reason }, { points: -2 * (disliked?.alike ?? 0) }];
 };
 

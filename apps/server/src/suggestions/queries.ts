@@ -37,7 +37,7 @@ export async function selectCandidates(
 }
 
 export async function selectKnownRoutes(db: Db, { id: userId, language }: Profile): Promise<KnownRoute[]> {
-  const about = ['name', 'names', 'roadTypes', 'difficulty'] as const;
+  const about = ['routes.name', 'names', 'roadTypes', 'difficulty'] as const;
   const rated = await db
     .selectFrom('ratings')
     .innerJoin('routes', 'routes.id', 'ratings.routeId')
@@ -53,7 +53,15 @@ export async function selectKnownRoutes(db: Db, { id: userId, language }: Profil
     .orderBy('position', 'desc')
     .limit(MAX_KNOWN)
     .execute();
-  // A rating says more than a save, so it stands for both.
-  const known = [...rated, ...saved.filter(({ id }) => !rated.some((route) => route.id === id))];
+  const driven = await db
+    .selectFrom('drives')
+    .innerJoin('routes', 'routes.id', 'drives.drivenRouteKey')
+    .select(['routes.id', sql<null>`null`.as('stars'), sql<boolean>`true`.as('wasDriven'), ...about])
+    .where('userId', '=', userId)
+    .orderBy('startedAt', 'desc')
+    .limit(MAX_KNOWN)
+    .execute();
+  // A rating says more than a drive, and a drive more than a save. The last of each id stays.
+  const known = [...new Map([...saved, ...driven, ...rated].map((route) => [route.id, route])).values()];
   return known.map(({ names, name, ...route }) => ({ ...route, name: names[language] ?? name }));
 }

@@ -6,10 +6,11 @@ export interface Candidate extends RouteSummary {
   bends: number | null;
 }
 
-/** A route that the driver saved or rated. */
+/** A route that the driver saved, drove or rated. */
 export interface KnownRoute extends Pick<RouteSummary, 'id' | 'name' | 'roadTypes' | 'difficulty'> {
-  /** Null if it was only saved. */
+  /** Null unless it was rated. */
   stars: number | null;
+  wasDriven?: boolean;
 }
 
 export interface SuggestionRequest {

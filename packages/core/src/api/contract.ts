@@ -4,6 +4,9 @@ import { convoyContract } from '../convoy/contract';
 import { groupDrivesContract } from '../groupDrives/contract';
 import { clubsContract } from '../clubs/contract';
 import { commentsContract } from '../comments/contract';
+import { challengesContract, huntsContract, leaderboardContract } from '../compete/contract';
+import { drivesContract } from '../drives/contract';
+import { portfolioContract } from '../portfolio/contract';
 import { crashesContract } from '../crashes/contract';
 import { feedContract } from '../feed/contract';
 import { flagsContract } from '../flags/contract';
@@ -31,6 +34,11 @@ export const contract = {
   groupDrives: groupDrivesContract,
   convoy: convoyContract,
   comments: commentsContract,
+  drives: drivesContract,
+  portfolio: portfolioContract,
+  challenges: challengesContract,
+  hunts: huntsContract,
+  leaderboard: leaderboardContract,
   feed: feedContract,
   moderation: moderationContract,
   suggestions: suggestionsContract,

@@ -1,5 +1,7 @@
 const COMPLETED_FROM_M = 1000;
+/** Arriving where one stands is no drive. */
+const ARRIVED_FROM_M = 100;
 
 /** Whether a drive that is over counts. Any other is abandoned. */
 export const isCompleted = ({ hasArrived, drivenM }: { hasArrived: boolean; drivenM: number }): boolean =>
-  hasArrived || drivenM >= COMPLETED_FROM_M;
+  drivenM >= (hasArrived ? ARRIVED_FROM_M : COMPLETED_FROM_M);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LatLngSchema } from './latLng';
+import { distanceM } from './measure';
 
 /** One GPS reading. */
 export const FixSchema = v.object({
@@ -10,3 +11,10 @@ export const FixSchema = v.object({
   headingDeg: v.nullish(v.number()),
 });
 export type Fix = v.InferOutput<typeof FixSchema>;
+
+/** No road vehicle is faster, and a receiver's error is seldom larger. */
+export const REACH = { mps: 100, slackM: 100 } as const;
+
+/** Whether a vehicle could have gone from one to the other in the time between them. */
+export const isReachable = (a: Fix, b: Fix): boolean =>
+  distanceM(a, b) <= (REACH.mps * Math.abs(b.atMs - a.atMs)) / 1000 + REACH.slackM;

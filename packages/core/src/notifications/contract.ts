@@ -4,11 +4,13 @@ import { CursorSchema, pageOf } from '../api/paging';
 import { withSession } from '../api/session';
 import { InstantSchema, UuidSchema } from '../api/text';
 import { AuthorSchema } from '../profile/profile';
+import { BadgeIdSchema } from '../portfolio/badges';
 import { RouteIdSchema } from '../routes/route';
 
 /** Facts only: the device words them. An event never quotes the one who caused it, since they may delete their account. */
 export const NotificationEventSchema = v.variant('type', [
   v.object({ type: v.literal('routeComment'), routeId: RouteIdSchema }),
+  v.object({ type: v.literal('badgeEarned'), badgeId: BadgeIdSchema }),
   v.object({ type: v.literal('postComment'), postId: UuidSchema }),
   v.object({
     type: v.literal('groupDrive'),

@@ -16,6 +16,7 @@ const EditableSchema = v.object({
   ...SettingsSchema.entries,
   ...IdentitySchema.entries,
   shareLiveLocation: v.boolean(),
+  onLeaderboards: v.boolean(),
   /** False until the driver has been through onboarding. */
   onboarded: v.boolean(),
 });

@@ -8,7 +8,7 @@ export type Reason =
   | { type: 'bends'; count: number }
   | { type: 'climb'; ascentM: number }
   | { type: 'rated'; stars: number }
-  | { type: 'likeSaved' | 'likeRated'; name: string };
+  | { type: 'likeSaved' | 'likeRated' | 'likeDriven'; name: string };
 
 /** `%` stands for the reason's one value. */
 const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
@@ -29,6 +29,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     rated: 'Rated % out of 5',
     likeSaved: 'Like %, which you saved',
     likeRated: 'Like %, which you rated highly',
+    likeDriven: 'Like %, which you drove',
   },
   fr: {
     scenic: 'Une route panoramique comme vous les aimez',
@@ -47,6 +48,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     rated: 'Notée % sur 5',
     likeSaved: 'Comme %, que vous avez enregistré',
     likeRated: 'Comme %, que vous avez bien noté',
+    likeDriven: 'Comme %, que vous avez parcouru',
   },
   de: {
     scenic: 'Eine Panoramastraße, wie du sie magst',
@@ -65,6 +67,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     rated: 'Mit % von 5 bewertet',
     likeSaved: 'Ähnlich wie deine gespeicherte Route %',
     likeRated: 'Ähnlich wie %, von dir gut bewertet',
+    likeDriven: 'Ähnlich wie deine gefahrene Route %',
   },
   es: {
     scenic: 'Una ruta panorámica, como te gustan',
@@ -83,6 +86,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     rated: 'Valorada con % sobre 5',
     likeSaved: 'Como %, que has guardado',
     likeRated: 'Como %, que has valorado bien',
+    likeDriven: 'Como %, que has recorrido',
   },
   it: {
     scenic: 'Una strada panoramica, come piace a te',
@@ -101,6 +105,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     rated: 'Valutata % su 5',
     likeSaved: 'Come %, che hai salvato',
     likeRated: 'Come %, che hai valutato bene',
+    likeDriven: 'Come %, che hai percorso',
   },
   nl: {
     scenic: 'Een panoramaroute, zoals jij ze graag rijdt',
@@ -119,6 +124,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     rated: 'Beoordeeld met % van de 5',
     likeSaved: 'Lijkt op %, die je hebt bewaard',
     likeRated: 'Lijkt op %, die je hoog hebt beoordeeld',
+    likeDriven: 'Lijkt op %, die je hebt gereden',
   },
   pt: {
     scenic: 'Uma estrada panorâmica, como tu gostas',
@@ -137,6 +143,7 @@ const WORDINGS: Record<Language, Record<Reason['type'], string>> = {
     rated: 'Avaliada com % em 5',
     likeSaved: 'Como %, que guardaste',
     likeRated: 'Como %, que avaliaste bem',
+    likeDriven: 'Como %, que percorreste',
   },
 };
 

@@ -1,9 +1,9 @@
-import type { Fix } from '@scenic/core/geo/fix';
+import { type Fix, isReachable, REACH } from '@scenic/core/geo/fix';
 import type { LatLng } from '@scenic/core/geo/latLng';
 import { bearingDeg, distanceM } from '@scenic/core/geo/measure';
 import { OFF_ROUTE, STALE_AFTER_MS } from '../rules';
 
-const REACH = { mps: 100, slackM: 100, agreeingFixes: 3 };
+const AGREEING_FIXES = 3;
 /** Repeats in a batch are minutes old. A fix much older than that means that a clock was set. */
 const CLOCK_CHANGE_MS = 3_600_000;
 const SPEED_SAMPLES = 3;
@@ -50,8 +50,7 @@ export interface Move {
 const reportedSpeed = ({ speedMps }: Fix) =>
   speedMps != null && speedMps >= 0 && speedMps <= REACH.mps ? speedMps : null;
 
-const canReach = (from: Fix, to: Fix) =>
-  to.atMs > from.atMs && distanceM(from, to) <= (REACH.mps * (to.atMs - from.atMs)) / 1000 + REACH.slackM;
+const canReach = (from: Fix, to: Fix) => to.atMs > from.atMs && isReachable(from, to);
 
 function advance(motion: Motion, fix: Fix, isLeap: boolean): { motion: Motion; move: Move } {
   const last = motion.fix ?? fix;
@@ -91,8 +90,7 @@ export function observe(motion: Motion, fix: Fix): { motion: Motion; move?: Move
   const before = motion.doubted.at(-1);
   if (before?.atMs === fix.atMs) return { motion };
   if (!before || !canReach(before, fix)) return { motion: { ...motion, doubted: [fix] } };
-  if (motion.doubted.length + 1 < REACH.agreeingFixes)
-    return { motion: { ...motion, doubted: [...motion.doubted, fix] } };
+  if (motion.doubted.length + 1 < AGREEING_FIXES) return { motion: { ...motion, doubted: [...motion.doubted, fix] } };
   return advance({ ...STANDSTILL, fix: before, topSpeedMps: motion.topSpeedMps }, fix, true);
 }
 

@@ -1,6 +1,6 @@
 import type { Highlight } from '@scenic/core/routing/directions';
 import { SegmentFlag } from '../graph/attributes';
-import { edgeHas, edgeLengthM, isBackward, segmentOf } from '../graph/edges';
+import { edgeLengthM, isBackward, segmentOf } from '../graph/edges';
 import { LANDMARK_KINDS, landmarkAt } from '../graph/landmarks';
 import type { RoadGraph } from '../graph/roadGraph';
 import { isRoad, type Piece, type RoadPiece } from './course';
@@ -42,10 +42,14 @@ function noteSighting(graph: RoadGraph, sightings: Sighting[], sighting: Sightin
   sightings.push(sighting);
 }
 
-/** How far into a piece it passes a landmark of its segment, if it does. One cannot see or stop in a tunnel. */
+/** One cannot see or stop in a tunnel. */
+export const isOnRoute = (graph: RoadGraph, segment: number, row: number): boolean =>
+  graph.landmarkOffM[row] <= ROW_WITHIN_M[graph.landmarkKind[row]] &&
+  !(graph.segmentFlags[segment] & SegmentFlag.tunnel);
+
+/** How far into a piece it passes a landmark of its segment, if it does. */
 function passedAtM(graph: RoadGraph, { edge, startM, endM }: RoadPiece, row: number): number | undefined {
-  if (graph.landmarkOffM[row] > ROW_WITHIN_M[graph.landmarkKind[row]] || edgeHas(graph, edge, SegmentFlag.tunnel))
-    return undefined;
+  if (!isOnRoute(graph, segmentOf(edge), row)) return undefined;
   const alongM = isBackward(edge) ? edgeLengthM(graph, edge) - graph.landmarkAlongM[row] : graph.landmarkAlongM[row];
   return alongM < startM - 1 || alongM > endM + 1 ? undefined : Math.max(0, alongM - startM);
 }
