@@ -1,8 +1,10 @@
 import type { Fix } from '@scenic/core/geo/fix';
 import type { LatLng } from '@scenic/core/geo/latLng';
+import { LANGUAGES } from '@scenic/core/profile/settings';
 import { chromiumPath } from '@scenic/core/testing/needs';
+import { readFileSync } from 'node:fs';
 import { type Browser, type BrowserContextOptions, chromium } from 'playwright-core';
-import accountStrings from '../../apps/mobile/src/account/strings';
+import { fromRoot } from '../../scripts/steps.js';
 import { installFakeDevice } from './fakeDevice.js';
 
 export interface PhoneOptions extends BrowserContextOptions {
@@ -13,6 +15,10 @@ export interface PhoneOptions extends BrowserContextOptions {
   /** Leaves Welcome on the screen. Otherwise the driver taps "Look around first" when it shows. */
   staysOnWelcome?: boolean;
 }
+
+const accountStrings = (language: string) =>
+  JSON.parse(readFileSync(fromRoot(`apps/mobile/src/account/strings/${language}.json`), 'utf8'));
+const LOOK_AROUND = new RegExp(LANGUAGES.map((language) => accountStrings(language).lookAround).join('|'));
 
 export const launchBrowser = () =>
   chromium.launch({ executablePath: chromiumPath, args: ['--disable-background-networking', '--disable-quic'] });
@@ -33,12 +39,7 @@ export async function newPhone(browser: Browser, url: string, options: PhoneOpti
 
   const page = await context.newPage();
   if (!staysOnWelcome) {
-    const lookAround = new RegExp(
-      Object.values(accountStrings)
-        .map((strings) => strings.lookAround)
-        .join('|'),
-    );
-    await page.addLocatorHandler(page.getByRole('button', { name: lookAround }), (button) => button.click());
+    await page.addLocatorHandler(page.getByRole('button', { name: LOOK_AROUND }), (button) => button.click());
   }
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));

@@ -1,8 +1,7 @@
 export type Tags = Readonly<Record<string, string | undefined>>;
 export type OsmType = 'node' | 'way' | 'relation';
 
-/** Coordinates are degrees times this: about 1 cm in four bytes. */
-export const E7 = 1e7;
+export { E7 } from '@scenic/router';
 
 export interface OsmNode {
   readonly id: number;
