@@ -122,7 +122,8 @@ describeInBrowser('navigation', () => {
     const { page, car, tap, see, context } = phone;
     await car.driveTo(3000);
     await page.getByRole('group', { name: /and 9.8\skm to go/ }).waitFor();
-    await tap('Stops and options');
+    const stored = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
+    await expect.poll(stored, { timeout: 20_000 }).toMatch(/alongM\W+(2999|3000)\b/);
     await page.reload();
     await see(/interrupted with 9.8\skm to go/);
     await tap('Resume');
@@ -137,6 +138,7 @@ describeInBrowser('navigation', () => {
     await tap('End drive');
     await page.getByRole('dialog').getByRole('button', { name: 'End drive' }).click();
     await page.getByRole('group', { name: /^Distance: 4\skm/ }).waitFor();
+    await expect.poll(stored, { timeout: 20_000 }).toContain('completed');
     expect(await phone.isWatchingLocation()).toBe(false);
     await page.reload();
     await tap('Look around first');

@@ -27,7 +27,8 @@ import { toast } from '../../ui/toast';
 import type { DrivePlan } from '../drivePlan';
 import { useDrivePrefs } from '../drivePrefs';
 import type { DriveRequest } from '../useStartDrive';
-import { closeDrive, closeOtherDrives, keepFixes, keepPlan, type KeptDrive, keptFixes } from './journal';
+import { type KeptDrive, keptFixes } from './journal';
+import { Recorder } from './Recorder';
 import { gpsSource, PreviewSource, type Source } from './sources';
 import { Speaker } from './Speaker';
 
@@ -45,6 +46,16 @@ function navSettings(): NavSettings {
   return { units, refuel: refuelCategoryOf(fuelType), warnsOfHairpins, warnsOfViewpoints };
 }
 
+const newDrive = ({ name, routeId }: DrivePlan, nav: NavState): KeptDrive => ({
+  id: randomUUID(),
+  accountId: useAccount.getState().profile?.id ?? null,
+  name,
+  routeId,
+  timeZone: getTimeZone(),
+  status: 'active',
+  snapshot: snapshotOf(nav),
+});
+
 /** Runs the engine for one drive: feeds it, and carries out its effects. */
 export class DriveSession {
   readonly store: StoreApi<SessionState>;
@@ -56,12 +67,12 @@ export class DriveSession {
   private readonly source: Source;
   private readonly speaker = new Speaker(speech);
   /** Undefined in a preview, which is never recorded. */
-  private kept: KeptDrive | undefined;
-  private hasWarnedOfStorage = false;
+  private readonly recorder: Recorder | undefined;
+  private readonly resumes: KeptDrive | undefined;
   private unsubscribes: (() => void)[] = [];
 
   constructor({ plan, mode, resumes }: DriveRequest) {
-    const { directions, name, routeId } = plan;
+    const { directions, name } = plan;
     const nav = resumes
       ? resumeNavigation(directions, navSettings(), resumes.snapshot)
       : startNavigation(directions, navSettings());
@@ -70,17 +81,12 @@ export class DriveSession {
     this.preview = mode === 'preview' ? new PreviewSource() : undefined;
     this.source = this.preview ?? gpsSource(name);
     if (this.preview) return;
-    const accountId = useAccount.getState().profile?.id ?? null;
-    const snapshot = snapshotOf(nav);
-    this.kept = resumes ?? {
-      id: randomUUID(),
-      accountId,
-      name,
-      routeId,
-      timeZone: getTimeZone(),
-      status: 'active',
-      snapshot,
-    };
+    this.recorder = new Recorder(
+      resumes ?? newDrive(plan, nav),
+      () => snapshotOf(this.store.getState().nav),
+      () => toast(i18n.t('common.keepFailed')),
+    );
+    this.resumes = resumes;
   }
 
   start(): void {
@@ -93,11 +99,8 @@ export class DriveSession {
     void speech.chooseVoice(localeOf(useSettings.getState().language)).then((hasVoice) => {
       if (!hasVoice) this.store.setState(({ trouble }) => ({ trouble: trouble ?? 'noVoice' }));
     });
-    this.write(async (drive) => {
-      const earlier = await keptFixes(drive);
-      this.track = [...earlier.filter(({ atMs }) => atMs < (this.track.at(0)?.atMs ?? Infinity)), ...this.track];
-    });
-    this.write(closeOtherDrives);
+    if (this.resumes) void this.recall(this.resumes);
+    this.recorder?.begin();
     this.adopted();
     this.source
       .start({
@@ -119,7 +122,7 @@ export class DriveSession {
     if (isOver) return;
     if (!nav.hasArrived) this.speaker.hush();
     this.stop();
-    this.write((drive) => closeDrive(drive, nav.hasArrived));
+    this.recorder?.close(nav.hasArrived);
     this.store.setState({ isOver: true });
   }
 
@@ -130,13 +133,15 @@ export class DriveSession {
     // The engine is only ever given whole directions here.
     this.store.setState({ nav, directions: nav.route.directions as Directions });
     if (nav.route !== before.nav.route) this.adopted();
-    this.record(effects.flatMap((effect) => (effect.type === 'progress' ? effect.fix : [])));
+
     for (const effect of effects) this.carryOut(effect, event.type === 'repeat');
     if (nav.hasArrived) this.end();
   }
 
   private carryOut(effect: NavEffect, isAskedFor: boolean): void {
-    if (effect.type === 'speak' && (isAskedFor || !useDrivePrefs.getState().isMuted)) {
+    if (effect.type === 'progress') {
+      this.record(effect.fix);
+    } else if (effect.type === 'speak' && (isAskedFor || !useDrivePrefs.getState().isMuted)) {
       const { language, units } = useSettings.getState();
       this.speaker.say(wordPrompt(effect.sentences, language, units), effect.isUrgent);
     } else if (effect.type === 'wishFailed') {
@@ -151,32 +156,27 @@ export class DriveSession {
     }
   }
 
-  private record(fixes: Fix[]): void {
-    if (fixes.length === 0) return;
-    for (const fix of fixes) this.track.push(fix);
-    if (!this.preview) rememberPosition(fixes[fixes.length - 1]);
-    this.write((drive) => keepFixes(drive, fixes));
+  private record(fix: Fix): void {
+    this.track.push(fix);
+    this.recorder?.add(fix);
+    if (!this.preview) rememberPosition(fix);
+  }
+
+  /** Without the earlier fixes, the summary's map only begins later. */
+  private async recall(drive: KeptDrive): Promise<void> {
+    const earlier = await keptFixes(drive).catch(() => []);
+    this.track = [...earlier.filter(({ atMs }) => atMs < (this.track.at(0)?.atMs ?? Infinity)), ...this.track];
   }
 
   /** For each line that is followed. */
   private adopted(): void {
     const { directions, nav } = this.store.getState();
-    this.write((drive) => keepPlan(drive, { ...this.plan, directions }));
+    this.recorder?.follow({ ...this.plan, directions });
     if (nav.settings.refuel !== 'charger') return;
     // Directions carry their own gaps for fuel. Those between chargers are a help that may fail unnoticed.
     api.places
       .along({ polyline: directions.polyline, toM: 0, refuel: 'charger', vehicle: this.plan.options.vehicle })
       .then(({ gaps }) => this.store.getState().directions === directions && this.send({ type: 'refuelGaps', gaps }))
       .catch(() => undefined);
-  }
-
-  /** A full disk is reported once, and never stops guidance. */
-  private write(work: (drive: KeptDrive) => Promise<unknown>): void {
-    if (!this.kept) return;
-    this.kept = { ...this.kept, snapshot: snapshotOf(this.store.getState().nav) };
-    work(this.kept).catch(() => {
-      if (!this.hasWarnedOfStorage) toast(i18n.t('common.keepFailed'));
-      this.hasWarnedOfStorage = true;
-    });
   }
 }
