@@ -25,9 +25,17 @@ async function nextScenicRoute({ page }: Phone, change: () => Promise<unknown>) 
   return { request: response.request().postDataJSON(), route: (await response.json()) as Directions };
 }
 
-async function givenTrip() {
+/** On bare paper: lines and markers work the same, and hillshade drawn without a GPU is most of a test's time. */
+async function givenPlanner() {
   const phone = await givenPhone();
+  await phone.page.route('**/map/style.json?*', (request) => request.abort());
   await phone.open('planner');
+  return phone;
+}
+
+async function givenTrip() {
+  const phone = await givenPlanner();
+
   await choosePlace(phone, 'Choose a start', 'la massana');
   const { route } = await nextScenicRoute(phone, () => choosePlace(phone, 'Choose a destination', 'canillo'));
   await phone.page.getByRole('radio', { name: /Scenic/, checked: true }).waitFor();
@@ -116,9 +124,9 @@ describeInBrowser('the Planner', () => {
   });
 
   test('a round trip of about the length asked for comes back to its start', async () => {
-    const phone = await givenPhone();
+    const phone = await givenPlanner();
     const { page } = phone;
-    await phone.open('planner');
+
     await page.getByRole('radio', { name: 'Round trip' }).click();
     await page.getByRole('slider', { name: 'Length' }).fill('6');
     await phone.see(/about 40.km/);
@@ -147,9 +155,9 @@ describeInBrowser('the Planner', () => {
   });
 
   test('acceptance 1: at 7 L/100 km and 1.80 a litre, a 100 km route is estimated at 13', async () => {
-    const phone = await givenPhone();
+    const phone = await givenPlanner();
     const { page } = phone;
-    await phone.open('planner');
+
     // Due north by 0.8993°, which is 100 km.
     const track = Array.from({ length: 101 }, (_, km) => `<trkpt lat="${44 + km * 0.008993}" lon="2"/>`).join('');
     await importFile(phone, 'north.gpx', `<gpx version="1.1"><trk><trkseg>${track}</trkseg></trk></gpx>`);

@@ -1,5 +1,5 @@
 const UNTRANSPILED =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@orpc|@maplibre|@shopify|flatbush|flatqueue';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@orpc|@maplibre|@shopify|flatbush|flatqueue|iso-3166';
 
 /** Screens are tested as each phone renders them. Pure logic (`*.test.ts`) runs under Vitest. */
 module.exports = {

@@ -14,3 +14,5 @@ jest.mock('../storage/rows', () => require('./memoryRows'));
 jest.mock('@maplibre/maplibre-react-native', () => require('./nativeMap'));
 jest.mock('victory-native', () => ({ CartesianChart: () => null }));
 jest.mock('expo-audio', () => ({}));
+jest.mock('react-native-compressor', () => ({ Image: { compress: async (uri: string) => uri } }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

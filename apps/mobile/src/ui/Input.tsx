@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { makeStyles, useTheme } from '../theme/theme';
-import { font, radius, size, space, typeScale } from '../theme/tokens';
+import { type Colors, font, radius, size, space, typeScale } from '../theme/tokens';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -41,17 +41,19 @@ export function Input({ label, invalid, before, after, onFocus, onBlur, ...props
   );
 }
 
+export const fieldFrame = (colors: Colors): ViewStyle => ({
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.sm,
+  paddingHorizontal: space.md,
+  borderWidth: 1,
+  borderColor: colors.outline,
+  borderRadius: radius.plate,
+  backgroundColor: colors.sheet,
+});
+
 const useStyles = makeStyles((colors) => ({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.plate,
-    backgroundColor: colors.sheet,
-  },
+  frame: fieldFrame(colors),
   focused: { borderColor: colors.ink, boxShadow: `0 0 0 1px ${colors.ink}` },
   invalid: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   input: {

@@ -4,9 +4,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../theme/theme';
-import { radius, size, space } from '../theme/tokens';
+import { size } from '../theme/tokens';
 import { Field } from './Field';
 import { Icon } from './Icon';
+import { fieldFrame } from './Input';
 import { ListRow } from './ListRow';
 import type { Option } from './option';
 import { SearchField } from './SearchField';
@@ -77,14 +78,7 @@ export function ChoiceSheet<Value extends string>({
 const useStyles = makeStyles((colors) => ({
   select: {
     minHeight: size.target + 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.plate,
-    backgroundColor: colors.sheet,
+    ...fieldFrame(colors),
   },
   chosen: { flex: 1 },
 }));
