@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { TermsLink } from '../moderation/TermsLink';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
 import { SignInFailure } from './SignInFailure';
@@ -36,6 +37,7 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (sent: Sen
       ) : (
         <Button kind="primary" label={t('account.email.send')} busy={sendCode.isPending} onPress={submit} />
       )}
+      <TermsLink />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { api } from '../api/client';
 import { queryClient } from '../api/connection';
 import { setCredentials } from '../api/send';
 import { forgetSecret, keepSecret, readSecret } from '../device/keychain';
+import { outbox } from '../outbox/appOutbox';
 import { useSettings } from '../settings/settingsStore';
 import { useAccount } from './accountStore';
 import { adoptProfile, keepProfileInStep, syncProfile } from './profileSync';
@@ -50,6 +51,8 @@ export async function signOut(): Promise<void> {
 }
 
 export async function deleteAccount(): Promise<void> {
+  const { profile } = useAccount.getState();
   await api.profile.delete();
   await becomeGuest('start');
+  if (profile) await outbox.removeAllOf(profile.id);
 }

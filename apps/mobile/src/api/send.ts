@@ -14,6 +14,13 @@ export function setCredentials(next: Credentials | null): void {
   credentials = next;
 }
 
+/** For what the platform fetches by itself, such as pictures. A token never goes in a URL. */
+export const sessionHeaders = (): Record<string, string> =>
+  credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
+
+/** For the socket, which cannot go through `send`. */
+export const sessionToken = (): string | undefined => credentials?.token;
+
 export interface SendOptions extends Pick<RequestInit, 'method' | 'headers' | 'body' | 'signal'> {
   timeoutMs?: number;
 }

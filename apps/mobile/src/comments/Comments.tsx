@@ -9,6 +9,9 @@ import { api, queries } from '../api/client';
 import { byCursor } from '../api/paging';
 import { useChange } from '../api/useChange';
 import { useFormat } from '../i18n/i18n';
+import { ReportMenu } from '../moderation/ReportMenu';
+import { useUnsent } from '../outbox/appOutbox';
+import { UnsentCard } from '../outbox/UnsentCard';
 import { makeStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { Button } from '../ui/Button';
@@ -28,11 +31,20 @@ export function Comments({ target }: { target: CommentTarget }): ReactNode {
     }),
   );
   const comments = data?.pages.flatMap(({ items }) => items);
+  const unsent = useUnsent().filter(
+    (entry) =>
+      entry.type === 'comment' &&
+      entry.target.targetId === target.targetId &&
+      !comments?.some(({ id }) => id === entry.id),
+  );
   return (
     <Section title={t('comments.title')} gap={space.md}>
       <CommentForm target={target} />
+      {unsent.map((entry) => (
+        <UnsentCard key={entry.id} entry={entry} />
+      ))}
       {!comments && error && <FailureNotice error={error} onRetry={refetch} />}
-      {comments?.length === 0 && (
+      {comments?.length === 0 && unsent.length === 0 && (
         <Text variant="small" face="italic" color="inkSoft">
           {t('comments.none')}
         </Text>
@@ -51,7 +63,10 @@ function CommentRow({ comment: { id, author, text, createdAt } }: { comment: Com
   const styles = useStyles();
   const isMine = useProfile()?.id === author.id;
   const [isAsking, setAsking] = useState(false);
-  const remove = useChange({ send: () => api.comments.delete({ id }), outdates: [queries.comments.key()] });
+  const remove = useChange({
+    send: () => api.comments.delete({ id }),
+    outdates: [queries.comments.key(), queries.feed.list.key()],
+  });
   return (
     <View style={styles.row}>
       <View style={styles.words}>
@@ -63,6 +78,7 @@ function CommentRow({ comment: { id, author, text, createdAt } }: { comment: Com
         </Text>
         <Text selectable>{text}</Text>
       </View>
+      <ReportMenu targetType="comment" targetId={id} author={author} />
       {isMine && (
         <IconButton
           icon={Trash2}

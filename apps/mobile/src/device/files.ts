@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { PickedFile, TextFile } from './fileTypes';
+import type { PickedFile, RemoteFile, TextFile } from './fileTypes';
 
 /** Any file can be picked, because phones know GPX under many types or none. Null if the driver cancels. */
 export async function pickFile(): Promise<PickedFile | null> {
@@ -16,5 +16,10 @@ export async function handOverFile({ name, mimeType, text }: TextFile): Promise<
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(text);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+export async function handOverDownload({ name, mimeType, url, headers }: RemoteFile): Promise<void> {
+  const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { headers, idempotent: true });
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

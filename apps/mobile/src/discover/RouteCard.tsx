@@ -3,6 +3,7 @@ import type { RouteSummary } from '@scenic/core/routes/route';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Format } from '../i18n/format';
 import { useFormat } from '../i18n/i18n';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 import { CountryLine, RouteMarks } from '../route/RouteHeading';
@@ -11,6 +12,15 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export const THUMBNAIL_SIZE = 104;
+
+export function measuresOf({ navigable, lengthKm, durationMin, ascentM }: RouteSummary, format: Format): string {
+  const measures = [
+    `${navigable ? '' : '≈\u00A0'}${format.distance(lengthKm * 1000)}`,
+    durationMin !== null && format.duration(durationMin * 60),
+    ascentM !== null && `↑\u00A0${format.height(ascentM)}`,
+  ];
+  return measures.filter(Boolean).join(' · ');
+}
 
 interface RouteCardProps {
   route: RouteSummary;
@@ -23,12 +33,7 @@ export const RouteCard = memo(function RouteCard({ route, mark, onHover }: Route
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, name, navigable, lengthKm, durationMin, ascentM, distanceKm } = route;
-  const measures = [
-    `${navigable ? '' : '≈\u00A0'}${format.distance(lengthKm * 1000)}`,
-    durationMin !== null && format.duration(durationMin * 60),
-    ascentM !== null && `↑\u00A0${format.height(ascentM)}`,
-  ];
+  const { id, name, distanceKm } = route;
   return (
     <Touchable
       role="link"
@@ -48,7 +53,7 @@ export const RouteCard = memo(function RouteCard({ route, mark, onHover }: Route
             distanceKm === undefined ? mark : t('discover.away', { distance: format.distance(distanceKm * 1000) })
           }
         />
-        <Text variant="small">{measures.filter(Boolean).join(' · ')}</Text>
+        <Text variant="small">{measuresOf(route, format)}</Text>
         <RouteMarks route={route} />
       </View>
     </Touchable>

@@ -2,6 +2,8 @@ import account from '../account/strings';
 import comments from '../comments/strings';
 import device from '../device/strings';
 import discover from '../discover/strings';
+import feed from '../feed/strings';
+import outbox from '../outbox/strings';
 import library from '../library/strings';
 import moderation from '../moderation/strings';
 import notifications from '../notifications/strings';
@@ -14,6 +16,10 @@ import planner from '../planner/strings';
 import route from '../route/strings';
 import settings from '../settings/strings';
 import suggestions from '../suggestions/strings';
+import chat from '../chat/strings';
+import clubs from '../clubs/strings';
+import convoy from '../convoy/strings';
+import groupDrives from '../groupDrives/strings';
 import common from './strings';
 
 /** Each feature keeps its strings in its own `strings` folder. Its name here is the first part of its keys. */
@@ -21,8 +27,14 @@ export const FEATURE_STRINGS = {
   account,
   comments,
   common,
+  chat,
+  clubs,
+  convoy,
+  groupDrives,
   device,
   discover,
+  feed,
+  outbox,
   library,
   moderation,
   notifications,

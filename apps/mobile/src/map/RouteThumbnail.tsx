@@ -15,10 +15,16 @@ const PIXELS_PER_POINT = 2;
 interface RouteThumbnailProps {
   route: Pick<RouteSummary, 'overviewPolyline' | 'markers'>;
   size: number;
+  /** Makes it wider than high. */
+  width?: number;
 }
 
 /** The route's real shape over its terrain. Without a line, a dot shows where in the world it is. */
-export function RouteThumbnail({ route: { overviewPolyline, markers }, size }: RouteThumbnailProps): ReactNode {
+export function RouteThumbnail({
+  route: { overviewPolyline, markers },
+  size,
+  width = size,
+}: RouteThumbnailProps): ReactNode {
   const styles = useStyles();
   const { scheme, colors } = useTheme();
   const { bounds, path, dots } = useMemo(() => {
@@ -26,6 +32,7 @@ export function RouteThumbnail({ route: { overviewPolyline, markers }, size }: R
     const plate = plateAround(
       boundsAround(line.length > 0 ? line : markers, line.length > 0 ? undefined : LANDMARK_SPAN_M) ?? EUROPE,
       size,
+      width,
     );
     return {
       bounds: plate.bounds.map((degrees) => degrees.toFixed(4)).join(),
@@ -35,19 +42,19 @@ export function RouteThumbnail({ route: { overviewPolyline, markers }, size }: R
         .join(''),
       dots: (line.length > 0 ? [line[0], line[line.length - 1]] : markers.slice(0, 1)).map(plate.place),
     };
-  }, [overviewPolyline, markers, size]);
+  }, [overviewPolyline, markers, size, width]);
 
-  const pixels = size * PIXELS_PER_POINT;
+  const pixels = `width=${width * PIXELS_PER_POINT}&height=${size * PIXELS_PER_POINT}`;
   const stroke = { d: path, fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
   return (
-    <View aria-hidden style={[styles.plate, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.plate, { width, height: size }]}>
       <Image
         priority="low"
-        source={`${serverUrl}/map/picture.webp?bounds=${bounds}&width=${pixels}&height=${pixels}&scheme=${scheme}`}
+        source={`${serverUrl}/map/picture.webp?bounds=${bounds}&${pixels}&scheme=${scheme}`}
         style={StyleSheet.absoluteFill}
       />
       <View>
-        <Svg width={size} height={size}>
+        <Svg width={width} height={size}>
           {path !== '' && <Path {...stroke} stroke={colors.sheet} strokeWidth={4.5} />}
           {path !== '' && <Path {...stroke} stroke={colors.accent} strokeWidth={2.25} />}
           {dots.map(({ x, y }, i) => (

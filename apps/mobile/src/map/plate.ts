@@ -10,14 +10,15 @@ export interface Plate {
   place: (point: LatLng) => { x: number; y: number };
 }
 
-/** A square piece of the map around the bounds, `size` across. */
-export function plateAround([west, south, east, north]: Bounds, size: number): Plate {
+/** A piece of the map around the bounds, `size` high. */
+export function plateAround([west, south, east, north]: Bounds, size: number, width = size): Plate {
   const [minX, minY] = toMercator({ lat: north, lng: west });
   const [maxX, maxY] = toMercator({ lat: south, lng: east });
-  const side = Math.max(maxX - minX, maxY - minY) / FILL;
-  const [left, top] = [(minX + maxX - side) / 2, (minY + maxY - side) / 2];
+  const aspect = width / size;
+  const side = Math.max((maxX - minX) / aspect, maxY - minY) / FILL;
+  const [left, top] = [(minX + maxX - side * aspect) / 2, (minY + maxY - side) / 2];
   return {
-    bounds: boundsOf([fromMercator(left, top), fromMercator(left + side, top + side)]),
+    bounds: boundsOf([fromMercator(left, top), fromMercator(left + side * aspect, top + side)]),
     place(point) {
       const [x, y] = toMercator(point);
       return { x: ((x - left) / side) * size, y: ((y - top) / side) * size };

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { queries } from '../api/client';
 import { failureOf } from '../api/failure';
+import { RouteFeedRows } from '../feed/RouteFeedRows';
 import { OwnerRows } from '../library/OwnerRows';
 import { SaveRouteButton } from '../library/SaveRouteButton';
 import { ShareRouteButton } from '../library/ShareRouteButton';
@@ -125,6 +126,7 @@ function RoutePage({ route }: { route: RouteDetail | undefined }) {
         ) : (
           <MissingMapBody route={route} />
         )}
+        {route && <RouteFeedRows route={route} />}
         {route && <OwnerRows route={route} />}
         {route && <RouteOpinions routeId={route.id} />}
       </SheetScroll>

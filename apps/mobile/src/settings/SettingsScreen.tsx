@@ -7,6 +7,7 @@ import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { DrivingStyleField, LanguageField, RoadPrefsField, ThemeField, UnitsField, VehicleField } from './fields';
 import { FuelFields } from './FuelFields';
+import { PrivacySettings } from './PrivacySettings';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactNode {
         <DrivingStyleField />
         <RoadPrefsField />
       </Section>
+      <PrivacySettings />
       {profile && <AccountSettings profile={profile} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { onUncaughtError } from '../crashes/uncaught';
 import { followFlags } from '../flags/flagsStore';
 import { i18n } from '../i18n/i18n';
 import { pollNotifications } from '../notifications/polling';
+import { startOutbox } from '../outbox/appOutbox';
 import { keptStoresLoaded, onKeepFailed } from '../storage/keptStore';
 import { loadFonts } from '../theme/fonts';
 import { toast } from '../ui/toast';
@@ -17,6 +18,7 @@ async function startServices(): Promise<void> {
   await restoreSession();
   followFlags();
   pollNotifications();
+  await startOutbox();
 }
 
 export function App(): ReactNode {

@@ -8,6 +8,10 @@ import { NavigationScreen } from '../drive/NavigationScreen';
 import { ResumeOffer } from '../drive/ResumeOffer';
 import { RouteScreen } from '../route/RouteScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
+import { ComposeScreen } from '../feed/ComposeScreen';
+import { PostScreen } from '../feed/PostScreen';
+import { BlockedScreen } from '../moderation/BlockedScreen';
+import { TermsScreen } from '../moderation/TermsScreen';
 import { useFlags } from '../flags/flagsStore';
 import { PitstopsScreen } from '../pitstops/PitstopsScreen';
 import { CreditsScreen } from '../settings/CreditsScreen';
@@ -54,6 +58,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Route" component={RouteScreen} />
         <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Post" component={PostScreen} />
+        <Stack.Screen name="Compose" component={ComposeScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         {hasPitstops && <Stack.Screen name="Pitstops" component={PitstopsScreen} />}
         <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
@@ -64,6 +70,8 @@ export function RootNavigator(): ReactNode {
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+        <Stack.Screen name="Blocked" component={BlockedScreen} />
       </Stack.Navigator>
       <ResumeOffer />
     </NavigationContainer>

@@ -13,8 +13,10 @@ export const linking: LinkingOptions<StackParams> = {
     // A screen that was opened by a link still has the tabs to go back to.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Discover: '', Planner: 'planner', Profile: 'profile' } },
+      Tabs: { screens: { Discover: '', Planner: 'planner', Community: 'community', Profile: 'profile' } },
       Route: 'routes/:id',
+      Post: 'posts/:id',
+      Compose: 'compose',
       Welcome: 'welcome',
       Suggestions: 'suggestions',
       Pitstops: 'pitstops',
@@ -22,6 +24,8 @@ export const linking: LinkingOptions<StackParams> = {
       Navigation: 'drive',
       Settings: 'settings',
       Credits: 'credits',
+      Terms: 'terms',
+      Blocked: 'blocked',
     },
   },
 };

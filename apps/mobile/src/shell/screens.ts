@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 export type TabParams = {
   Discover: undefined;
   Planner: undefined;
+  Community: undefined;
   Profile: undefined;
 };
 
@@ -10,12 +11,16 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Route: { id: string };
   Navigation: undefined;
+  Post: { id: string };
+  Compose: undefined;
   Welcome: undefined;
   Suggestions: undefined;
   Pitstops: undefined;
   Notifications: undefined;
   Settings: undefined;
   Credits: undefined;
+  Terms: undefined;
+  Blocked: undefined;
 };
 
 declare global {

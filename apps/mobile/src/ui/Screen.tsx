@@ -22,11 +22,13 @@ interface ScreenProps {
   isTab?: boolean;
   actions?: ReactNode;
   footer?: ReactNode;
+  /** False when the content brings its own scrolling and margins. */
+  scrolls?: boolean;
   children: ReactNode;
 }
 
 /** A page without a map: a header, and content that scrolls clear of the keyboard. */
-export function Screen({ title, isTab, actions, footer, children }: ScreenProps): ReactNode {
+export function Screen({ title, isTab, actions, footer, scrolls = true, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
@@ -42,12 +44,16 @@ export function Screen({ title, isTab, actions, footer, children }: ScreenProps)
         </Text>
         {actions}
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.page, styles.content, { paddingBottom: space.xxl + (footer ? 0 : bottom) }]}
-      >
-        {children}
-      </ScrollView>
+      {scrolls ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.page, styles.content, { paddingBottom: space.xxl + (footer ? 0 : bottom) }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
       {footer && (
         <View style={styles.page}>
           <Footer>{footer}</Footer>
