@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '@scenic/core/api/errors';
@@ -12,7 +12,6 @@ import { curatedRow } from '../catalogue/rows';
 import { syncTree } from '../files';
 import type { Installation } from '../installation';
 import { tryLock } from '../lock';
-import { packagePath } from '../packageFiles';
 import { loadPlaces } from '../places/loadPlaces';
 import type { Progress } from '../progress';
 import type { NewRoute } from '../routes/lineColumns';
@@ -32,15 +31,10 @@ interface Prepared {
 
 const hashOf = (value: unknown) => createHash('sha1').update(JSON.stringify(value)).digest('hex').slice(0, 12);
 
-/** A build of another format is redone. The viewpoints are loaded with its places, so they count as part of it. */
-export async function currentFormat(): Promise<string> {
-  return `${MAP_FORMAT_VERSION}-${hashOf(await readFile(packagePath('content/viewpoints.json'), 'utf8'))}`;
-}
-
-async function isUpToDate(build: MapBuild, sources: MapSource[]): Promise<boolean> {
+function isUpToDate(build: MapBuild, sources: MapSource[]): boolean {
   const contents = (list: MapSource[]) => list.map(({ name, hash }) => [name, hash]);
   const hasSameSources = isDeepStrictEqual(contents(build.sources), contents(sources));
-  return hasSameSources && build.format === (await currentFormat()) && existsSync(build.folder);
+  return hasSameSources && build.format === MAP_FORMAT_VERSION && existsSync(build.folder);
 }
 
 /** Writes a build folder and the rows keyed by it. Nothing reads them until they are committed. */
@@ -67,7 +61,7 @@ async function makeBuild(
   await syncTree(folder);
 
   progress('Loading places');
-  const format = await currentFormat();
+  const format = MAP_FORMAT_VERSION;
   const { id } = await db
     .insertInto('mapBuilds')
     .values({ key, format, bounds: JSON.stringify(bounds) })
@@ -93,7 +87,7 @@ async function bringInLine(installation: Installation, sources: MapSource[], pro
   const catalogueHash = hashOf(catalogue);
   const before = await db.selectFrom('activeMap').selectAll().executeTakeFirstOrThrow();
   const build = await selectActiveBuild(db, settings.dataDir);
-  const keepsBuild = hasRoads(sources) ? build !== undefined && (await isUpToDate(build, sources)) : !build;
+  const keepsBuild = hasRoads(sources) ? build !== undefined && isUpToDate(build, sources) : !build;
 
   if (!hasRoads(sources)) checkElevation(settings.dataDir, sources);
 

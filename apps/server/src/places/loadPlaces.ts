@@ -1,15 +1,10 @@
 import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { isInBounds, type LatLng } from '@scenic/core/geo/latLng';
-import { wordsOf } from '@scenic/core/places/words';
-import { importanceOf, type PlaceRow, PLACES_FILE, type VenueRow, VENUES_FILE } from '@scenic/map-import';
+import { type PlaceRow, PLACES_FILE, type VenueRow, VENUES_FILE } from '@scenic/map-import';
 import { sql } from 'kysely';
 import type { Db } from '../db/schema';
 import type { MapBuild } from '../maps/builds';
-import { isFromStarter } from '../maps/mapSource';
-import { packagePath } from '../packageFiles';
 import { termsOf, whereaboutsOf } from './search/terms';
 
 /** Small enough that the embedded database, which does one thing at a time, keeps answering between batches. */
@@ -57,27 +52,11 @@ async function insertVenues(db: Db, buildId: number, venues: readonly VenueRow[]
       website text, "openingHours" text, "roadScore" real)`.execute(db);
 }
 
-/** The starter region has roads alone, so a few public viewpoints come with the package. */
-async function starterViewpoints({ bounds }: MapBuild): Promise<PlaceRow[]> {
-  const viewpoints: (LatLng & { name: string })[] = JSON.parse(
-    await readFile(packagePath('content/viewpoints.json'), 'utf8'),
-  );
-  return viewpoints
-    .filter((viewpoint) => isInBounds(viewpoint, bounds))
-    .map(({ name, lat, lng }) => ({
-      ...{ name, lat, lng, whereabouts: [] },
-      placeId: `viewpoint-${wordsOf(name).join('-')}`,
-      kind: 'viewpoint',
-      importance: importanceOf('viewpoint'),
-    }));
-}
-
 /** Nothing reads these rows until the build becomes the active one. */
 export async function loadPlaces(db: Db, build: MapBuild): Promise<void> {
   const file = (name: string) => path.join(build.folder, name);
   for await (const places of batchesOf<PlaceRow>(file(PLACES_FILE))) await insertPlaces(db, build.id, places);
   for await (const venues of batchesOf<VenueRow>(file(VENUES_FILE))) await insertVenues(db, build.id, venues);
-  if (build.sources.some(isFromStarter)) await insertPlaces(db, build.id, await starterViewpoints(build));
   // The embedded database has no autovacuum to merge new index entries or to tell the planner about the rows.
   await sql`select gin_clean_pending_list('places_by_terms')`.execute(db);
   await sql`analyze places (build_id, kind, point), place_words, venues`.execute(db);

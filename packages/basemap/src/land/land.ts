@@ -25,6 +25,9 @@ const OUTLINE_ERROR_M = 6000;
 /** Land assumed beside a road, where only heights or only the outlines tell of the shore. */
 const ROADSIDE_M = { byHeights: 70, byOutlines: 450 };
 
+/** SRTM puts the open sea at 0 m, and harbours and estuaries at 1 m. */
+const HIGHEST_WATER_M = 1.5;
+
 const isOnGround = ({ properties }: Feature): boolean => !properties.level && properties.kind !== 'ferry';
 
 /** Distance inland by the world's outlines, which is exact beside the shore, where the contour is drawn. */
@@ -91,7 +94,7 @@ export function createLand({ features, world, terrain, region }: LandSources): (
           continue;
         }
         const heightM = terrain.heightAt(lat, (x - 0.5) * 360);
-        if (!Number.isNaN(heightM)) grid.values[at] = Math.min(2, heightM - 0.6) * grid.cell;
+        if (!Number.isNaN(heightM)) grid.values[at] = Math.min(2, heightM - HIGHEST_WATER_M) * grid.cell;
         roadside[at] = (Number.isNaN(heightM) ? ROADSIDE_M.byOutlines : ROADSIDE_M.byHeights) * unitsPerM;
       }
     }

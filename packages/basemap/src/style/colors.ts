@@ -53,7 +53,7 @@ const dark: MapColors = {
   thinRoad: '#666C72',
   best: '#468559',
   text: '#E2DDD2',
-  softText: '#B0ADA4',
+  softText: '#D2CEC3',
   waterText: '#8DBBDD',
   heightText: '#C4B391',
   halo: '#16181A',
