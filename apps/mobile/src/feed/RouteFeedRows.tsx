@@ -7,17 +7,16 @@ import { useProfile } from '../account/accountStore';
 import { useTies } from '../library/useTies';
 import { ReportMenu } from '../moderation/ReportMenu';
 import { ListRow } from '../ui/ListRow';
-import { openComposer } from './openComposer';
+import { attachmentOf, openComposer } from './openComposer';
 
 /** On Route Detail: sharing the route, and reporting one that another driver made. */
 export function RouteFeedRows({ route }: { route: RouteDetail }): ReactNode {
   const { t } = useTranslation();
   const author = useTies(route.id)?.author;
   const userId = useProfile()?.id;
-  const listed = route.source === 'user' ? undefined : route;
   return (
     <View>
-      <ListRow opens icon={Send} title={t('feed.share')} onPress={() => openComposer({ routeId: route.id, listed })} />
+      <ListRow opens icon={Send} title={t('feed.share')} onPress={() => openComposer(attachmentOf(route))} />
       {author && author.id !== userId && (
         <ListRow
           title={t('library.by', { name: author.displayName })}

@@ -1,28 +1,24 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import Route from 'lucide-react-native/icons/route';
 import Scissors from 'lucide-react-native/icons/scissors';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { queries } from '../api/client';
 import { failureOf } from '../api/failure';
-import { byCursor } from '../api/paging';
 import { measuresOf } from '../discover/RouteCard';
 import { useFormat } from '../i18n/i18n';
+import { RoutePicker } from '../library/RoutePicker';
 import { TrimPreview } from '../library/TrimPreview';
 import { space } from '../theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ListRow, SwitchRow } from '../ui/ListRow';
-import { FailureNotice, Notice } from '../ui/Notice';
+import { FailureNotice } from '../ui/Notice';
 import { Section } from '../ui/Section';
-import { Sheet } from '../ui/Sheet';
 import { ListSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import type { Attachment } from './openComposer';
+import { type Attachment, attachmentOf } from './openComposer';
 import type { RoutePreview } from './useRoutePreview';
 
 interface RouteFieldProps {
@@ -76,41 +72,14 @@ export function RouteField({ attachment, preview, onChange, nameField }: RouteFi
         </View>
       )}
       {isChoosing && (
-        <Sheet title={t('library.title')} onClose={() => setChoosing(false)}>
-          <SavedRouteRows
-            onChoose={(routeId) => {
-              setChoosing(false);
-              onChange({ routeId });
-            }}
-          />
-        </Sheet>
+        <RoutePicker
+          onClose={() => setChoosing(false)}
+          onPick={(picked) => {
+            setChoosing(false);
+            onChange(attachmentOf(picked));
+          }}
+        />
       )}
     </Section>
-  );
-}
-
-function SavedRouteRows({ onChoose }: { onChoose: (routeId: string) => void }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useInfiniteQuery(
-    queries.library.list.infiniteOptions({ input: (cursor: string | undefined) => ({ cursor }), ...byCursor }),
-  );
-  if (!data) return error ? <FailureNotice error={error} onRetry={refetch} /> : <ListSkeleton />;
-  const routes = data.pages.flatMap(({ items }) => items);
-  if (routes.length === 0) {
-    return <Notice icon={Bookmark} title={t('library.empty.title')} text={t('feed.compose.noRoutes')} />;
-  }
-  return (
-    <View>
-      {routes.map((route) => (
-        <ListRow
-          key={route.id}
-          title={route.name}
-          subtitle={measuresOf(route, format)}
-          onPress={() => onChoose(route.id)}
-        />
-      ))}
-      {hasNextPage && <Button label={t('common.showMore')} busy={isFetchingNextPage} onPress={fetchNextPage} />}
-    </View>
   );
 }

@@ -12,6 +12,11 @@ export interface Attachment extends Partial<RouteChoice> {
   listed?: RouteSummary;
 }
 
+export const attachmentOf = (route: RouteSummary): Attachment => ({
+  routeId: route.id,
+  listed: route.source === 'user' ? undefined : route,
+});
+
 export interface ComposerStart extends Attachment {
   clubId?: string | null;
   draft?: PostEntry & { photos: LocalPhoto[] };

@@ -55,14 +55,14 @@ export class Outbox {
     const dropped = photoIdsOf(this.find(entry.id)).filter((id) => !photoIdsOf(entry).includes(id));
     const queuedAtMs = Math.max(Date.now(), (this.store.getState().entries.at(-1)?.queuedAtMs ?? 0) + 1);
     await this.put({ ...entry, ownerId, queuedAtMs, isDraft: false });
-    await Promise.all(dropped.map(this.ports.forgetPhoto));
+    await Promise.all(dropped.map((id) => this.ports.forgetPhoto(id)));
     void this.flush();
   }
 
   async remove(entry: Entry): Promise<void> {
     await this.ports.table.remove(entry.id);
     await this.load();
-    await Promise.all(photoIdsOf(entry).map(this.ports.forgetPhoto));
+    await Promise.all(photoIdsOf(entry).map((id) => this.ports.forgetPhoto(id)));
   }
 
   async removeAllOf(ownerId: string): Promise<void> {
