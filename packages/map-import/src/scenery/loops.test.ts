@@ -1,9 +1,15 @@
+import { Refusal } from '@scenic/core/api/errors';
 import { bearingDeg, distanceM, turnDeg } from '@scenic/core/geo/measure';
 import { decodePolyline } from '@scenic/core/geo/polyline';
 import type { Directions } from '@scenic/core/routing/directions';
+import { nodeLatLng, Pathfinder, planLoops, Roamer, WayTree } from '@scenic/router';
 import { describe, expect, test } from 'vitest';
+import { memorySource } from '../osm/memorySource';
 import { importDrawing } from '../testing/importDrawing';
+import { importRoads } from '../testing/importRoads';
+import { randomTown } from '../testing/randomTown';
 import { curve, type Feature, importCountryside, place, repeatedM } from './testing/countryside';
+import { expectDrivable } from './testing/expectDrivable';
 
 const SIDE = 13;
 const BLOCK_M = 2000;
@@ -110,4 +116,24 @@ describe('in a valley', () => {
     expect(loop.lengthKm).toBeCloseTo(10, 1);
     expect(repeatedM(loop)).toBe(0);
   });
+});
+
+test.each([1, 2, 3])('in random town %i, every loop is legal and never turns round', (seed) => {
+  const graph = importRoads([memorySource(randomTown(seed, 14))]);
+  const [roamer, tree] = [new Roamer(new Pathfinder(graph)), new WayTree(graph)];
+  let found = 0;
+  for (let node = 0; node < graph.nodeCount; node += 12) {
+    const request = { start: nodeLatLng(graph, node), lengthKm: 6 + (node % 7), departAt: '2027-12-18T10:00' };
+    try {
+      for (const { trip, path } of planLoops(roamer, tree, request)) {
+        const [{ edges }] = path.legs;
+        expectDrivable(trip, edges);
+        expect(edges.filter((edge, i) => edge === (edges[i + 1] ^ 1) && i + 1 < edges.length)).toEqual([]);
+        found++;
+      }
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+  expect(found).toBeGreaterThan(15);
 });

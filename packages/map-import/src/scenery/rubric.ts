@@ -33,7 +33,7 @@ export const viewsOf = (at: Setting): number =>
 
 /** By `RoadClass`. */
 const CLASS_CALM = [0.05, 0.75, 0.95, 1, 1, 0.9, 0.2, 0.1, 0.15, 0.1, 0];
-const CALM = { inTown: 0.6, atWorks: 0.2, slowZone: 0.35, trafficLights: 0.5, oneWay: 0.75, rough: 0.7, unpaved: 0.2 };
+const CALM = { inTown: 0.65, atWorks: 0.2, slowZone: 0.35, trafficLights: 0.5, oneWay: 0.75, rough: 0.7, unpaved: 0.2 };
 /** A minor road that gets nowhere is a village street or a yard, and its corners are no pleasure. */
 const LANE_SPAN_M = { street: 100, road: 700 };
 const LIGHTS_SPOIL_M = 200;

@@ -1,13 +1,14 @@
 import { Refusal } from '@scenic/core/api/errors';
 import { seededRandom } from '@scenic/core/random';
 import type { RoadType } from '@scenic/core/routing/options';
-import { createRouter, nodeLatLng, Pathfinder, planFastest, planScenic, Roamer, Trip } from '@scenic/router';
+import { createRouter, nodeLatLng, Pathfinder, planFastest, planScenic, Roamer } from '@scenic/router';
 import { describe, expect, test } from 'vitest';
 import { memorySource } from '../osm/memorySource';
 import type { Tags } from '../osm/types';
 import { importRoads } from '../testing/importRoads';
 import { randomTown } from '../testing/randomTown';
 import { curve, type Feature, importCountryside, place, repeatedM, type Spot } from './testing/countryside';
+import { expectDrivable } from './testing/expectDrivable';
 
 const [WEST, EAST]: Spot[] = [[0, 0], [8000, 0]]; // prettier-ignore
 const TRIP: Spot[] = [[-400, 0], [8400, 0]]; // prettier-ignore
@@ -163,16 +164,8 @@ test.each([1, 2, 3, 4])('in random town %i, scenic routes are legal, whole and w
     expect(route.durationS).toBeLessThanOrEqual(fastest.durationS * (1 + extraTimePct / 100));
     if (route.polyline !== fastest.polyline) changed++;
 
-    const trip = Trip.from(graph, options, 0);
-    for (const { edges } of planScenic(roamer, planFastest(finder, waypoints, options), request).path.legs) {
-      edges.slice(1).reduce((state, edge, before) => {
-        expect(graph.edgeToNode[edge ^ 1]).toBe(graph.edgeToNode[edges[before]]);
-        expect(trip.entryCost(edge, 0)).toBeLessThan(Infinity);
-        const next = trip.nextState(state, edge, 0);
-        expect(next).toBeGreaterThanOrEqual(0);
-        return next;
-      }, edges[0]);
-    }
+    const { trip, path } = planScenic(roamer, planFastest(finder, waypoints, options), request);
+    for (const { edges } of path.legs) expectDrivable(trip, edges);
   }
   expect(changed).toBeGreaterThan(5);
 });

@@ -22,8 +22,8 @@ export interface FoundDrive {
 /** The mean score that a district's first drive needs, its second, and so on: flat country has a few, the Alps more. */
 const LEAST_SCORES = [35, 40, 45, 55, 70, 90, 120, 150, 165, 175];
 const SHORTEST_M = 6000;
-/** A new drive begins at least this far from the others. */
-const APART_M = 1000;
+/** Once a district has a few drives, the next begins some way from them. */
+const APART = { afterDrives: 3, byM: 1000 };
 const MOST_TRIES_PER_DISTRICT = 24;
 const LONGEST_SLUG = 50;
 
@@ -65,7 +65,8 @@ export function foundDrives(finder: Pathfinder): FoundDrive[] {
     const soFar = districts.get(district) ?? { tries: 0, drives: 0 };
     districts.set(district, soFar);
     if (soFar.drives === LEAST_SCORES.length || soFar.tries === MOST_TRIES_PER_DISTRICT) continue;
-    if (finder.index.near(latLngOnEdge(graph, 2 * segment, 0), APART_M, (other) => taken.has(other)).length > 0)
+    const apartM = soFar.drives < APART.afterDrives ? 1 : APART.byM;
+    if (finder.index.near(latLngOnEdge(graph, 2 * segment, 0), apartM, (other) => taken.has(other)).length > 0)
       continue;
     soFar.tries++;
     const leg = growDrive(finder, trip, segment, taken);

@@ -33,8 +33,8 @@ export function driveRing({ graph, finder }: Roamer, { trip }: Outing, start: Ro
 
 const LONGEST_STRETCH = { metres: 30_000, seconds: 2400 };
 const FEWEST_STRETCHES = 2;
-/** As shares of the whole loop: a miss that nobody minds, and one that is worth another pass. */
-const MISS = { unnoticed: 0.02, worthAnotherPass: 0.06 };
+/** A miss that nobody minds, as a share of one stretch, and one that is worth another pass, as a share of the loop. */
+const MISS = { unnoticed: 0.035, worthAnotherPass: 0.06 };
 /** The joy that each metre or second too many or too few takes away. */
 const MISS_PRICE = { metres: 1, seconds: 15 };
 
@@ -52,10 +52,10 @@ export function fitLoop(roamer: Roamer, outing: Outing, ring: Leg, wanted: numbe
       const asItIs = spendOf(graph, [stretch], gauge);
       const lacking = wanted - spendOf(graph, stretches, gauge);
       const aim = asItIs + (lacking * asItIs) / (spendOf(graph, stretches.slice(index), gauge) || 1);
-      const leeway = MISS.unnoticed * wanted;
+      const leeway = (MISS.unnoticed * wanted) / stretches.length;
       const rate = (joy: number, spend: number) =>
         joy - MISS_PRICE[gauge] * Math.max(0, Math.abs(spend - aim) - leeway);
-      const limit = Math.min(Math.max(aim, 0.9 * asItIs) + 2 * leeway, 3 * LONGEST_STRETCH[gauge]);
+      const limit = Math.min(Math.max(aim, 0.9 * asItIs) + 1.5 * leeway, 3 * LONGEST_STRETCH[gauge]);
       stretches[index] = roamer.improve(outing, stretches, index, { limit, rate });
     });
     loop = joinStretches(stretches);

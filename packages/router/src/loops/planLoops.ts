@@ -16,16 +16,18 @@ import { MOST_STEM_SHARE, type Ring, ringsOf, sharesOn } from './rings';
 import type { WayTree } from './wayTree';
 
 const LOOPS_OFFERED = 3;
-const MOST_TRIES = 7;
+/** Rings tried: many where roads are few, since those are quick to try and often fail. */
+const TRIES = { fewest: 4, most: 10, branches: 140_000 };
 /** The two halves of a ring are equally costly but not equally long. */
 const TREE_REACH = 0.62;
 /** How far a loop may be from the length or time asked for: to count as right, and to be offered at all. */
 const MISS = { right: 0.09, most: 0.3 };
-const MOST_SHARED = 0.6;
+const MOST_SHARED = 0.64;
 /** Below zero, so that the search keeps longer ways even where they add nothing else. */
 const PRICE = { metres: -0.1, seconds: -1.5 };
+const LAYERS = 9;
 /** A ring is best a little short, which leaves room for detours; but not where there turn out to be none. */
-const RING_SIZE = { roomy: 0.65, snug: 0.92, most: 0.97 };
+const RING_SIZE = { roomy: 0.76, snug: 0.92, most: 0.97 };
 const RING_WEIGHT = { joy: 1, size: 4, stem: 5, roundness: 0.5, shared: 1.6, heading: 1.5, chance: 0.25 };
 const ROUND_ENOUGH = 0.3;
 
@@ -58,7 +60,8 @@ function findLoops(roamer: Roamer, tree: WayTree, outing: Outing, start: RoadPoi
   let loops: Loop[] = [];
   let leastSize = RING_SIZE.roomy;
   const tried = new Set<number>();
-  for (let tries = 0; tries < Math.min(MOST_TRIES, rings.length); tries++) {
+  const mostTries = Math.min(TRIES.most, rings.length, Math.max(TRIES.fewest, TRIES.branches / tree.branches.count));
+  for (let tries = 0; tries < mostTries; tries++) {
     const ratings = sharesOn(tree, rings, tried).map((shared, i) => {
       const misfit = Math.max(0, leastSize - rings[i].size, rings[i].size - RING_SIZE.most);
       return promise[i] - RING_WEIGHT.size * misfit - RING_WEIGHT.shared * shared;
@@ -99,7 +102,7 @@ export function planLoops(roamer: Roamer, tree: WayTree, request: LoopsRequest):
   const gauge = request.lengthKm === undefined ? 'seconds' : 'metres';
   const taste = new Taste(graph, request, 'roundTrip');
   for (const leastTier of [Tier.lane, Tier.backStreet]) {
-    const outing: Outing = { trip, taste, gauge, leastTier, price: PRICE[gauge], isRoundTrip: true };
+    const outing: Outing = { trip, taste, gauge, leastTier, price: PRICE[gauge], layers: LAYERS, isRoundTrip: true };
     const plans = findLoops(roamer, tree, outing, start, request).map(({ leg }) => ({
       trip,
       waypoints: [request.start, request.start],

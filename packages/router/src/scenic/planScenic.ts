@@ -9,6 +9,7 @@ import { Taste } from './taste';
 
 /** An extra second has to buy this much joy, so that a dull region gets no detour for the sake of one. */
 const PRICE_PER_S = 0.1;
+const LAYERS = 18;
 /** The roads within reach of a stretch grow with the square of its time, so longer legs are improved in pieces. */
 const LONGEST_STRETCH_S = 80 * 60;
 /** Durations are stated in whole seconds, and the budget must hold between the stated ones too. */
@@ -28,6 +29,7 @@ export function planScenic(roamer: Roamer, fastest: Plan, request: DirectionsReq
     gauge: 'seconds',
     leastTier: Tier.lane,
     price: PRICE_PER_S,
+    layers: LAYERS,
     isRoundTrip: false,
   };
   const rate = (joy: number, spendS: number) => joy - PRICE_PER_S * spendS;

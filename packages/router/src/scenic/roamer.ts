@@ -11,17 +11,16 @@ import { firstFault } from './legality';
 import { directionMark, Mark, markedJoy, Marks, ON_STRETCH, REPEATED_PER_M } from './marks';
 import { type Area, type Gauge, Network, NONE } from './network';
 import { spendOf } from './stretches';
-import { Sweep } from './sweep';
+import { Sweep, type SweepOptions } from './sweep';
 import type { Taste } from './taste';
 
 /** What stays the same while one route is improved. */
-export interface Outing {
+export interface Outing extends SweepOptions {
   readonly trip: Trip;
   readonly taste: Taste;
   readonly gauge: Gauge;
   readonly leastTier: Tier;
-  /** The joy that a unit of the gauge has to buy. */
-  readonly price: number;
+
   /** A round trip keeps the direction in which it sets off, and had best come home from the other side. */
   readonly isRoundTrip: boolean;
   /** Earlier answers to the same request, whose roads please less. */
@@ -71,7 +70,7 @@ export class Roamer {
     let bestRating = rate(this.joyOf(area, stretch), spendOf(graph, [stretch], outing.gauge));
 
     for (let tries = 0; tries < MOST_TRIES; tries++) {
-      const found = this.bestIn(area, outing.price, rate);
+      const found = this.bestIn(area, outing, rate);
       if (!found || found.rating <= bestRating) break;
       const { edges } = found.leg;
       const fault = firstFault(outing.trip, stretches.with(index, found.leg));
@@ -87,11 +86,11 @@ export class Roamer {
     return best;
   }
 
-  private bestIn(area: Area, price: number, rate: Wish['rate']): { leg: Leg; rating: number } | undefined {
+  private bestIn(area: Area, options: SweepOptions, rate: Wish['rate']): { leg: Leg; rating: number } | undefined {
     const { network, sweep } = this;
     network.cover(area);
     if (network.linkCount < FEW_LINKS) network.cover({ ...area, leastTier: Tier.backStreet });
-    const outcomes = sweep.run(area.limit, price);
+    const outcomes = sweep.run(area.limit, options);
     if (outcomes.length === 0) return undefined;
     const best = outcomes.reduce((a, b) => (rate(b.joy, b.spend) > rate(a.joy, a.spend) ? b : a));
     const edges = sweep.edgesOf(best);

@@ -7,9 +7,16 @@ export interface Outcome {
   readonly slot: number;
 }
 
-/** More layers tell ways apart more finely. A large network gets fewer, which bounds the work. */
-const LAYERS = { most: 16, fewest: 6 };
-const SLOTS = 100_000;
+export interface SweepOptions {
+  /** The joy that a unit spent has to buy; below zero it rewards longer ways. */
+  readonly price: number;
+  /** More layers tell ways apart more finely, and take longer. */
+  readonly layers: number;
+}
+
+/** A network with more links than this gets fewer layers, which bounds the work. */
+const LARGE_LINK_COUNT = 6500;
+const FEWEST_LAYERS = 6;
 const State = { empty: 0, waiting: 1, done: 2 } as const;
 
 /**
@@ -32,12 +39,11 @@ export class Sweep {
 
   constructor(private readonly network: Network) {}
 
-  /** `price` is the joy that a unit spent has to buy; below zero it rewards longer ways. */
-  run(limit: number, price: number): Outcome[] {
+  run(limit: number, { price, layers }: SweepOptions): Outcome[] {
     const { linkCount, byNearness, departures, toGo, firstMove, nextMove, moveLink, moveSpend, moveJoy } = this.network;
     const least = Math.min(...departures.map((link) => this.network.spend[link] + toGo[link]));
     if (least >= limit) return [];
-    const layerCount = Math.max(LAYERS.fewest, Math.min(LAYERS.most, Math.floor(SLOTS / linkCount)));
+    const layerCount = Math.max(FEWEST_LAYERS, Math.floor(layers * Math.min(1, LARGE_LINK_COUNT / linkCount)));
     const layersPerUnit = layerCount / (limit - least);
     this.reset(layerCount);
     const { state, spend, worth, parent, junction, nearest, linkBestWorth, linkRank, behind } = this;
@@ -122,7 +128,7 @@ export class Sweep {
       this.state = new Uint8Array(size);
       [this.spend, this.worth] = [new Float32Array(size), new Float32Array(size)];
       [this.parent, this.junction, this.nearest] = [new Int32Array(size), new Int32Array(size), new Int32Array(size)];
-      this.linkBestWorth = new Float32Array(Math.ceil(size / LAYERS.fewest));
+      this.linkBestWorth = new Float32Array(Math.ceil(size / FEWEST_LAYERS));
       this.linkRank = new Uint32Array(this.linkBestWorth.length);
     }
     this.state.fill(State.empty, 0, slotCount);

@@ -26,8 +26,8 @@ const PREFERRED_PER_M = 0.45;
 
 /** What a metre of each costs, and a factor on turns. A round trip has nowhere to be, so it puts up with less. */
 const DISLIKES = {
-  journey: { motorway: -0.03, town: -0.03, tunnel: -0.12, backStreet: -0.1, turns: 1 },
-  roundTrip: { motorway: -0.3, town: -0.08, tunnel: -0.3, backStreet: -0.3, turns: 2.5 },
+  journey: { motorway: -0.03, town: -0.02, tunnel: -0.08, backStreet: -0.08, turns: 1 },
+  roundTrip: { motorway: -0.3, town: -0.08, tunnel: -0.3, backStreet: -0.3, turns: 4 },
 };
 /** Leaving a main road for a lane or a street counts as this many turns. */
 const ONTO_LESSER_ROAD = 2;
