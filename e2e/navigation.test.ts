@@ -126,9 +126,11 @@ describeInBrowser('navigation', () => {
     await expect.poll(stored, { timeout: 20_000 }).toMatch(/alongM\W+(2999|3000)\b/);
     await page.reload();
     await see(/interrupted with 9.8\skm to go/);
+    const mapLoaded = page.waitForResponse(/\/tiles\/14\/.*\.mvt/);
     await tap('Resume');
     await page.getByRole('group', { name: /and 9.8\skm to go/ }).waitFor();
 
+    await mapLoaded;
     await context.setOffline(true);
     await see('Offline — rerouting unavailable');
     await car.driveTo(4000);

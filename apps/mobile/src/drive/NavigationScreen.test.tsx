@@ -91,7 +91,7 @@ test('fixes from the background task are spoken of, and N18: ending the drive st
   await open();
   await passAt(0);
   expect(Speech.speak).toHaveBeenCalledWith(
-    'Follow the road for 30 kilometres.',
+    'Follow Home Street for 30 kilometres.',
     expect.objectContaining({ voice: 'english' }),
   );
   expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();

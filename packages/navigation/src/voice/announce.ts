@@ -96,7 +96,7 @@ function announceManoeuvre(draft: Draft): void {
   if (index < voice.manoeuvre) {
     // Noise can put the driver just before a turn again. Only a real step back earns a second prompt.
     const backM = route.manoeuvres[voice.manoeuvre - 1].atM - shownAlongM(state);
-    if (backM > NEAR.leastM) state.voice = { ...voice, manoeuvre: index, stage: Stage.none, mentioned: index - 1 };
+    if (backM > NOW.leastM) state.voice = { ...voice, manoeuvre: index, stage: Stage.none, mentioned: index - 1 };
     return;
   }
   const said = index === voice.manoeuvre ? voice.stage : Stage.none;
