@@ -20,8 +20,12 @@ export interface FoundDrive {
 }
 
 /** The mean score that a district's first drive needs, its second, and so on: flat country has a few, the Alps more. */
-const LEAST_SCORES = [35, 40, 45, 55, 70, 90, 120, 150, 165, 175];
-const SHORTEST_M = 6000;
+const LEAST_SCORES = [38, 40, 45, 55, 70, 90, 120, 150, 165, 175];
+/** A second round gives a district with few drives, such as a city, some shorter ones. */
+const ROUNDS = [
+  { shortestM: 6000, mostDrives: LEAST_SCORES.length },
+  { shortestM: 3000, mostDrives: 3 },
+];
 /** Once a district has a few drives, the next begins some way from them. */
 const APART = { afterDrives: 3, byM: 1000 };
 const MOST_TRIES_PER_DISTRICT = 24;
@@ -59,30 +63,33 @@ export function foundDrives(finder: Pathfinder): FoundDrive[] {
   const trip = new Trip(graph, {}, null);
   const taken = new Set<number>();
   const usedNames = new Set<string>();
-  const districts = new Map<number, { tries: number; drives: number }>();
+  const driveCounts = new Map<number, number>();
   const drives = new Map<string, FoundDrive & { worth: number }>();
-  for (const { segment, district } of seedsOf(trip)) {
-    const soFar = districts.get(district) ?? { tries: 0, drives: 0 };
-    districts.set(district, soFar);
-    if (soFar.drives === LEAST_SCORES.length || soFar.tries === MOST_TRIES_PER_DISTRICT) continue;
-    const apartM = soFar.drives < APART.afterDrives ? 1 : APART.byM;
-    if (finder.index.near(latLngOnEdge(graph, 2 * segment, 0), apartM, (other) => taken.has(other)).length > 0)
-      continue;
-    soFar.tries++;
-    const leg = growDrive(finder, trip, segment, taken);
-    if (!leg || repeatedShare(graph, leg) > 0 || firstFault(trip, [leg])) continue;
-    const [lengthM, score] = [spendOf(graph, [leg], 'metres'), meanScore(graph, leg)];
-    if (lengthM < SHORTEST_M || score < LEAST_SCORES[soFar.drives]) continue;
+  const seeds = seedsOf(trip);
+  for (const { shortestM, mostDrives } of ROUNDS) {
+    const tries = new Map<number, number>();
+    for (const { segment, district } of seeds) {
+      const [count, tried] = [driveCounts.get(district) ?? 0, tries.get(district) ?? 0];
+      if (count >= mostDrives || tried === MOST_TRIES_PER_DISTRICT) continue;
+      const apartM = count < APART.afterDrives ? 1 : APART.byM;
+      if (finder.index.near(latLngOnEdge(graph, 2 * segment, 0), apartM, (other) => taken.has(other)).length > 0)
+        continue;
+      tries.set(district, tried + 1);
+      const leg = growDrive(finder, trip, segment, taken);
+      if (!leg || repeatedShare(graph, leg) > 0 || firstFault(trip, [leg])) continue;
+      const [lengthM, score] = [spendOf(graph, [leg], 'metres'), meanScore(graph, leg)];
+      if (lengthM < shortestM || score < LEAST_SCORES[count]) continue;
 
-    const directions = directionsOf(trip, leg);
-    const names = namesOf(finder, leg.edges, directions);
-    const id = names.map((name) => idOf(name, district)).find((candidate) => !drives.has(candidate));
-    if (!id) continue;
-    const name = names.find((candidate) => !usedNames.has(candidate)) ?? names[0];
-    usedNames.add(name);
-    drives.set(id, { id, name, directions, worth: score * lengthM ** 0.25 });
-    soFar.drives++;
-    for (const edge of leg.edges) taken.add(edge >> 1);
+      const directions = directionsOf(trip, leg);
+      const names = namesOf(finder, leg.edges, directions);
+      const id = names.map((name) => idOf(name, district)).find((candidate) => !drives.has(candidate));
+      if (!id) continue;
+      const name = names.find((candidate) => !usedNames.has(candidate)) ?? names[0];
+      usedNames.add(name);
+      drives.set(id, { id, name, directions, worth: score * lengthM ** 0.25 });
+      driveCounts.set(district, count + 1);
+      for (const edge of leg.edges) taken.add(edge >> 1);
+    }
   }
   return [...drives.values()].sort((a, b) => b.worth - a.worth).map(({ worth, ...drive }) => drive);
 }

@@ -12,6 +12,8 @@ import { isDrivingRoad } from './seeds';
 const HALF = { longestM: 18_000, mostCost: 2600 };
 /** A drive goes on while its roads score a share of where it began: a lower one if it would otherwise be brief. */
 const PAR_SHARE = { choosy: 0.68, lenient: 0.42 };
+/** However modest its beginning, a drive does not go on along ordinary main roads. */
+const LEAST_PAR = 36;
 const BRIEF_M = 9000;
 const COST_PER_TURN_JOY = -0.7;
 /** In metres of road at par: what it is worth to end in a place or on a main road, and what a turn or a street costs. */
@@ -93,7 +95,7 @@ function growAtPar(
 /** The best drive through a segment, on roads that no other drive has taken. */
 export function growDrive(finder: Pathfinder, trip: Trip, seed: number, taken: ReadonlySet<number>): Leg | undefined {
   const score = finder.graph.segmentScore[seed];
-  const drive = growAtPar(finder, trip, seed, taken, PAR_SHARE.choosy * score);
+  const drive = growAtPar(finder, trip, seed, taken, Math.max(LEAST_PAR, PAR_SHARE.choosy * score));
   if (drive && spendOf(finder.graph, [drive], 'metres') >= BRIEF_M) return drive;
-  return growAtPar(finder, trip, seed, taken, PAR_SHARE.lenient * score);
+  return growAtPar(finder, trip, seed, taken, Math.max(LEAST_PAR, PAR_SHARE.lenient * score));
 }
