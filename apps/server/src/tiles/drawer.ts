@@ -40,11 +40,19 @@ export async function startDrawer({ key, folder, bounds }: MapBuild): Promise<Dr
     recordTiming: false,
   });
   pool.on('error', () => {});
+  let lastPicture: Promise<unknown> = Promise.resolve();
+  /** A list asks for thirty pictures at once. They take turns, so that the map above it does not wait for them all. */
+  function run(drawing: Drawing): Promise<Uint8Array> {
+    if (drawing[0] !== 'picture') return pool.run(drawing);
+    const picture = lastPicture.then(() => pool.run(drawing));
+    lastPicture = picture.catch(() => {});
+    return picture;
+  }
   const recent = new LRUCache<string, Uint8Array, { drawing: Drawing }>({
     maxSize: CACHE_BYTES,
     sizeCalculation: (bytes) => bytes.length + 500,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context }) => pool.run(context.drawing),
+    fetchMethod: (_key, _stale, { context }) => run(context.drawing),
   });
   return {
     buildKey: key,
