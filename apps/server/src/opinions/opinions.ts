@@ -3,6 +3,7 @@ import { MAX_TAGS_EACH, type Opinions } from '@scenic/core/opinions/contract';
 import { sql } from 'kysely';
 import { asUser } from '../accounts/asUser';
 import type { Db } from '../db/schema';
+import { isNotBlocked } from '../moderation/blocks';
 import { requireVisibleRoute } from '../routes/queries';
 
 const TAGS_SHOWN = 30;
@@ -20,6 +21,7 @@ export async function readOpinions(db: Db, routeId: string, viewerId: string | u
     .selectFrom('routeTags')
     .select(['tag', db.fn.countAll<number>().as('count'), sql<boolean>`bool_or(${isViewer}) is true`.as('isMine')])
     .where('routeId', '=', routeId)
+    .where(isNotBlocked(viewerId, 'routeTags.userId'))
     .groupBy('tag')
     // A driver's own tags always make the cut, or they could not be taken back.
     .orderBy('isMine', 'desc')
