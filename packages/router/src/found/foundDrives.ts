@@ -20,7 +20,7 @@ export interface FoundDrive {
 }
 
 /** The mean score that a district's first drive needs, its second, and so on: flat country has a few, the Alps more. */
-const LEAST_SCORES = [38, 40, 45, 55, 70, 90, 120, 150, 165, 175];
+const LEAST_SCORES = [35, 40, 45, 55, 70, 90, 120, 150, 165, 175];
 /** A second round gives a district with few drives, such as a city, some shorter ones. */
 const ROUNDS = [
   { shortestM: 6000, mostDrives: LEAST_SCORES.length },

@@ -13,7 +13,7 @@ const HALF = { longestM: 18_000, mostCost: 2600 };
 /** A drive goes on while its roads score a share of where it began: a lower one if it would otherwise be brief. */
 const PAR_SHARE = { choosy: 0.68, lenient: 0.42 };
 /** However modest its beginning, a drive does not go on along ordinary main roads. */
-const LEAST_PAR = 36;
+const LEAST_PAR = 34;
 const BRIEF_M = 9000;
 const COST_PER_TURN_JOY = -0.7;
 /** In metres of road at par: what it is worth to end in a place or on a main road, and what a turn or a street costs. */
