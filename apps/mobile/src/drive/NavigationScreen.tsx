@@ -2,6 +2,7 @@ import { StackActions, useNavigation, usePreventRemove } from '@react-navigation
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { followConvoy } from '../convoy/followConvoy';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { PreDrive } from './PreDrive';
 import { DriveView } from './screen/DriveView';
@@ -21,6 +22,10 @@ function Drive({ request }: { request: DriveRequest }): ReactNode {
     session.start();
     return () => session.stop();
   }, [session]);
+  useEffect(() => {
+    const { groupDriveId } = session.plan;
+    if (groupDriveId && !session.preview && !isOver) return followConvoy(session, groupDriveId);
+  }, [session, isOver]);
   usePreventRemove(!isOver && !session.preview, askToEnd);
 
   return (

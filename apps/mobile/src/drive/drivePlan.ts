@@ -6,6 +6,8 @@ export const DrivePlanSchema = v.object({
   directions: DirectionsSchema,
   name: v.string(),
   routeId: v.optional(v.string()),
+  /** Shows that drive's convoy while it is live. */
+  groupDriveId: v.optional(v.string()),
   options: RoutingOptionsSchema,
 });
 export type DrivePlan = v.InferOutput<typeof DrivePlanSchema>;

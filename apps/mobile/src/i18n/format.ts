@@ -26,6 +26,8 @@ export interface Format {
   money(amount: number, decimals?: number): string;
   date(when: Date | number): string;
   dayAndMonth(when: Date | number): string;
+  weekdayAndDay(when: Date | number): string;
+  shortMonth(when: Date | number): string;
   time(when: Date | number): string;
   /** 1 is January. */
   month(month: number): string;
@@ -90,6 +92,8 @@ export function createFormat({ language, locale, units, currency }: FormatOption
       }).format(amount),
     date: dateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     dayAndMonth: dateFormat({ day: 'numeric', month: 'long' }),
+    weekdayAndDay: dateFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
+    shortMonth: dateFormat({ month: 'short' }),
     time: dateFormat({ hour: 'numeric', minute: '2-digit' }),
     month: (month) => monthName(new Date(2001, month - 1, 15)),
     country: (code) => countryName(code, language),

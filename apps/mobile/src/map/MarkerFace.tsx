@@ -15,7 +15,7 @@ export function MarkerFace({
   marker: MapMarker;
 }): ReactNode {
   const styles = useStyles();
-  const color = selected ? 'onAccent' : kind === 'end' ? 'paper' : 'ink';
+  const color = selected ? 'onAccent' : kind === 'end' || kind === 'car' ? 'paper' : 'ink';
   return (
     <View
       accessible
@@ -81,5 +81,7 @@ const useStyles = makeStyles((colors) => ({
   place: { ...disc(30), borderWidth: 1, borderColor: colors.ink, backgroundColor: colors.sheet },
   dot: { ...disc(14), borderWidth: 3, borderColor: colors.accent, backgroundColor: colors.sheet },
   pin: { ...disc(18), borderWidth: 3, backgroundColor: colors.ink },
+  car: { ...disc(34), backgroundColor: colors.water },
+  staleCar: { ...disc(34), borderStyle: 'dashed', borderColor: colors.water, backgroundColor: colors.sheet },
   selected: { borderColor: colors.sheet, backgroundColor: colors.accent },
 }));

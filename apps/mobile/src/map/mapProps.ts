@@ -29,8 +29,8 @@ export interface MapMarker {
   at: LatLng;
   /** For a screen reader. */
   label: string;
-  /** `end` is a filled disc and `stop` an open one, both for `text`; `place` holds an `icon`; `dot` and `pin` are bare. */
-  kind: 'end' | 'stop' | 'place' | 'dot' | 'pin';
+  /** `end` is a filled disc and `stop` an open one, both for `text`; `place` holds an `icon`; `dot` and `pin` are bare. A `car` of the convoy holds initials. */
+  kind: 'end' | 'stop' | 'place' | 'dot' | 'pin' | 'car' | 'staleCar';
   text?: string;
   icon?: Glyph;
   selected?: boolean;

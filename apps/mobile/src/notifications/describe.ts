@@ -1,4 +1,5 @@
 import type { Notification } from '@scenic/core/notifications/contract';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { i18n } from '../i18n/i18n';
 import type { Glyph } from '../ui/Icon';
@@ -18,6 +19,13 @@ export function describeNotification({ event, actor }: Notification): Descriptio
   switch (event.type) {
     case 'postComment':
       return { icon: MessageCircle, text: t('notifications.postComment', { name }), path: `posts/${event.postId}` };
+    case 'groupDrive':
+      return {
+        icon: CalendarDays,
+        text: t(`groupDrives.news.${event.news}`, { name, title: event.title }),
+        path: `group-drives/${event.driveId}`,
+        isScheduled: event.news === 'soon',
+      };
     case 'routeComment':
       return { icon: MessageCircle, text: t('notifications.routeComment', { name }), path: `routes/${event.routeId}` };
   }

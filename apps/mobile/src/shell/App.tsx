@@ -1,5 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { restoreSession } from '../account/session';
+import { followClubs } from '../chat/socket';
+import { keepRemindersInStep } from '../groupDrives/reminders';
 import { reportCrash } from '../crashes/reportCrash';
 import { onUncaughtError } from '../crashes/uncaught';
 import { followFlags } from '../flags/flagsStore';
@@ -18,6 +20,8 @@ async function startServices(): Promise<void> {
   await restoreSession();
   followFlags();
   pollNotifications();
+  followClubs();
+  keepRemindersInStep();
   await startOutbox();
 }
 

@@ -4,6 +4,11 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useAccount } from '../account/accountStore';
 import { showWelcomeIfDue } from '../account/welcomeFlow';
 import { WelcomeScreen } from '../account/WelcomeScreen';
+import { ClubScreen } from '../clubs/ClubScreen';
+import { InvitationScreen } from '../clubs/InvitationScreen';
+import { resumeInvite } from '../clubs/pendingInvite';
+import { DriveFormScreen } from '../groupDrives/DriveFormScreen';
+import { GroupDriveScreen } from '../groupDrives/GroupDriveScreen';
 import { NavigationScreen } from '../drive/NavigationScreen';
 import { ResumeOffer } from '../drive/ResumeOffer';
 import { RouteScreen } from '../route/RouteScreen';
@@ -45,7 +50,7 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer
       ref={navigationRef}
-      onReady={showWelcomeIfDue}
+      onReady={() => resumeInvite() || showWelcomeIfDue()}
       onStateChange={showWelcomeIfDue}
       linking={linking}
       theme={useNavigationTheme()}
@@ -57,6 +62,10 @@ export function RootNavigator(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Route" component={RouteScreen} />
+        <Stack.Screen name="Club" component={ClubScreen} />
+        <Stack.Screen name="Invitation" component={InvitationScreen} />
+        <Stack.Screen name="GroupDrive" component={GroupDriveScreen} />
+        <Stack.Screen name="GroupDriveForm" component={DriveFormScreen} />
         <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Post" component={PostScreen} />
         <Stack.Screen name="Compose" component={ComposeScreen} />

@@ -13,6 +13,11 @@ export type StackParams = {
   Navigation: undefined;
   Post: { id: string };
   Compose: undefined;
+  Club: { clubId: string; tab?: 'feed' | 'drives' | 'chat' | 'members' };
+  Invitation: { code: string };
+  GroupDrive: { id: string };
+  /** With `id`, it changes that drive. */
+  GroupDriveForm: { clubId: string; id?: string };
   Welcome: undefined;
   Suggestions: undefined;
   Pitstops: undefined;

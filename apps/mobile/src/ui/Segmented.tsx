@@ -12,7 +12,8 @@ interface SegmentedProps<Value> {
   label?: string;
   hint?: string;
   options: readonly Option<Value>[];
-  value: Value;
+  /** Null while nothing is chosen. */
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

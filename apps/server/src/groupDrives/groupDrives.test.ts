@@ -104,6 +104,25 @@ test('a drive goes live at its meeting time, and ends 12 hours later', async () 
   expect(endsAt.getTime() - meetAt.getTime()).toBe(12 * 3_600_000);
 });
 
+test('the calendar file has the time in UTC, and keeps what was typed as text', async () => {
+  const year = new Date().getFullYear() + 1;
+  const { id, drive, member } = await givenDrive(`${year}-07-04T09:30`);
+  await member.client.groupDrives.change({
+    ...drive,
+    title: 'Cols; coffee, and more',
+    note: 'Full tank\r\nEND:VEVENT',
+  });
+  const lines = (await member.client.groupDrives.calendar({ id })).ics.split('\r\n');
+  expect(lines).toEqual(
+    expect.arrayContaining([
+      `DTSTART:${year}0704T073000Z`,
+      'SEQUENCE:1',
+      String.raw`SUMMARY:Cols\; coffee\, and more`,
+      String.raw`DESCRIPTION:Full tank\nEND:VEVENT`,
+    ]),
+  );
+});
+
 test('there is one lead, who must be coming', async () => {
   const { id, owner, member, second } = await givenDrive();
   const lead = { id, userId: second.id, role: 'lead' } as const;

@@ -4,6 +4,7 @@ import { api } from '../http/context';
 import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
 import { answerDrive, setRole } from './attending';
+import { toCalendarFile } from './calendar';
 import { listDrives, listUpcoming, readDrive, readLine } from './queries';
 import { cancelDrive, changeDrive, finishDrive, previewDrive, scheduleDrive, startDrive } from './scheduling';
 
@@ -25,6 +26,9 @@ export const groupDrivesHandlers = api.groupDrives.router({
   })),
   get: drives.get.handler(({ input, context: { db, userId } }) => readDrive(db, userId, input.id)),
   line: drives.line.handler(({ input, context: { db, userId } }) => readLine(db, userId, input.id)),
+  calendar: drives.calendar.handler(async ({ input: { id }, context: { db, userId } }) => ({
+    ics: toCalendarFile(await readDrive(db, userId, id), await readLine(db, userId, id)),
+  })),
   preview: drives.preview.handler(async ({ input, context }) => {
     await context.limits.spend(PREVIEWS, context.userId);
     return previewDrive(context, context.userId, input);

@@ -7,6 +7,7 @@ import { InClubSchema } from '../clubs/contract';
 import { AuthorSchema } from '../profile/profile';
 
 export const MESSAGE_LENGTH = { min: 1, max: 1000 } as const;
+export const MessageTextSchema = typedText(MESSAGE_LENGTH);
 
 export const MessageSchema = v.object({
   id: UuidSchema,
@@ -32,7 +33,7 @@ export const chatContract = {
       path: '/clubs/{clubId}/messages',
       summary: 'Sends a message. The client picks the id, so a retry sends none.',
     })
-    .input(v.object({ ...MessageRefSchema.entries, text: typedText(MESSAGE_LENGTH) }))
+    .input(v.object({ ...MessageRefSchema.entries, text: MessageTextSchema }))
     .output(MessageSchema),
   delete: withSession
     .route({

@@ -137,6 +137,10 @@ export const groupDrivesContract = {
     .route({ method: 'GET', path: '/group-drives/{id}/line', summary: 'The frozen route, the same for everyone' })
     .input(OfDriveSchema)
     .output(DirectionsSchema),
+  calendar: withSession
+    .route({ method: 'GET', path: '/group-drives/{id}/calendar', summary: 'The text of an iCalendar file' })
+    .input(OfDriveSchema)
+    .output(v.object({ ics: v.string() })),
   change: withSession
     .route({ method: 'PUT', path: '/group-drives/{id}', summary: 'Changes a drive. Without routeId, its line stays.' })
     .input(DriveChangeSchema)

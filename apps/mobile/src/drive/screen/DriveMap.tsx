@@ -13,6 +13,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EdgeInsets } from 'react-native-safe-area-context';
+import { useConvoyMarkers } from '../../convoy/useConvoyMarkers';
 import { boundsAround } from '../../map/geometry';
 import type { MapLine, MapMarker } from '../../map/mapProps';
 import { MapView } from '../../map/MapView';
@@ -74,6 +75,7 @@ export const DriveMap = memo(function DriveMap({ camera, insets, onPan }: DriveM
     return boundsAround([...sliceLine(route.line, fromM, route.line.lengthM), ...(fix && isLocated ? [fix] : [])]);
   }, [showsAll, route, fromM, store, isLocated]);
 
+  const convoy = useConvoyMarkers();
   const markers = useMemo(
     (): MapMarker[] => [
       ...stops.map((stop, i): MapMarker => {
@@ -81,8 +83,9 @@ export const DriveMap = memo(function DriveMap({ camera, insets, onPan }: DriveM
         return { id: `stop ${i}`, at: stop, kind: 'stop', text: String(i + 1), label };
       }),
       { id: 'end', at: route.end, kind: 'end', icon: Flag, label: route.end.name ?? t('drive.stops.end') },
+      ...convoy,
     ],
-    [stops, route, t],
+    [stops, route, convoy, t],
   );
 
   // The jumps of an imported track are no road, so only the part between two of them is drawn as the route.

@@ -3,6 +3,7 @@ import { isMoving, shownAlongM } from '@scenic/navigation';
 import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConvoyPanel } from '../../convoy/ConvoyPanel';
 import { useScreenAwake } from '../../device/useScreenAwake';
 import { PlacesAhead } from '../../places/PlacesAhead';
 import { radius, size, space } from '../../theme/tokens';
@@ -102,6 +103,7 @@ export function DriveView({ onEnd }: { onEnd: () => void }): ReactNode {
           <View style={[styles.fill, styles.stack]}>
             <View style={[styles.stack, styles.cards]}>
               <StatusCards />
+              <ConvoyPanel />
             </View>
             {overMap}
           </View>
@@ -111,6 +113,7 @@ export function DriveView({ onEnd }: { onEnd: () => void }): ReactNode {
           <View style={[styles.fill, styles.stack, edges, { paddingBottom: space.sm }]}>
             <ManoeuvreBanner />
             <StatusCards />
+            <ConvoyPanel />
             {overMap}
           </View>
           <TripPanel onEnd={onEnd} onStops={openStops} style={[styles.dockedPanel, { paddingBottom: safe.bottom }]} />

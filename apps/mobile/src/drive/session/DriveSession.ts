@@ -138,6 +138,11 @@ export class DriveSession {
     if (nav.hasArrived) this.end();
   }
 
+  /** Says what is no part of guidance, such as news of the convoy. */
+  announce(text: string): void {
+    if (!useDrivePrefs.getState().isMuted) this.speaker.say(text, false);
+  }
+
   private carryOut(effect: NavEffect, isAskedFor: boolean): void {
     if (effect.type === 'progress') {
       this.record(effect.fix);

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Club } from '@scenic/core/clubs/contract';
+import { useQuery } from '@tanstack/react-query';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useProfile } from '../account/accountStore';
+import { whenSignedIn } from '../account/welcomeFlow';
+import { queries } from '../api/client';
+import { DriveRow } from '../groupDrives/DriveRow';
+import { makeStyles } from '../theme/theme';
+import { radius, space } from '../theme/tokens';
+import { Button, ButtonRow } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { FailureNotice, Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { ListSkeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { ClubSheet } from './ClubSheet';
+import { JoinSheet } from './JoinSheet';
+import { Pane } from './Pane';
+
+const DRIVES_SHOWN = 3;
+
+export function MyClubs(): ReactNode {
+  const { t } = useTranslation();
+  const enabled = useProfile() !== null;
+  const { data, error, refetch } = useQuery(queries.clubs.list.queryOptions({ enabled }));
+  const drives = useQuery(queries.groupDrives.upcoming.queryOptions({ enabled })).data?.items ?? [];
+  const [sheet, setSheet] = useState<'create' | 'join'>();
+  const open = (wanted: typeof sheet) => () => whenSignedIn(() => setSheet(wanted));
+  const close = () => setSheet(undefined);
+  const clubs = enabled ? data?.items : [];
+
+  function list() {
+    if (!clubs) return error ? <FailureNotice error={error} onRetry={refetch} /> : <ListSkeleton />;
+    if (clubs.length === 0) return <Notice icon={Users} title={t('clubs.empty.title')} text={t('clubs.empty.text')} />;
+    return (
+      <Section title={t('clubs.mine')}>
+        {clubs.map((club) => (
+          <ClubRow key={club.id} club={club} />
+        ))}
+      </Section>
+    );
+  }
+
+  return (
+    <Pane>
+      {drives.length > 0 && (
+        <Section title={t('groupDrives.upcoming')}>
+          {drives.slice(0, DRIVES_SHOWN).map((drive) => (
+            <DriveRow key={drive.id} drive={drive} clubName={clubs?.find(({ id }) => id === drive.clubId)?.name} />
+          ))}
+        </Section>
+      )}
+      {list()}
+      <ButtonRow>
+        <Button fill icon={KeyRound} label={t('clubs.join.open')} onPress={open('join')} />
+        <Button fill icon={Plus} label={t('clubs.create')} onPress={open('create')} />
+      </ButtonRow>
+      {sheet === 'create' && <ClubSheet onClose={close} />}
+      {sheet === 'join' && <JoinSheet onClose={close} />}
+    </Pane>
+  );
+}
+
+function ClubRow({ club: { id, name, memberCount, unreadCount } }: { club: Club }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const hasUnread = unreadCount > 0;
+  return (
+    <ListRow
+      opens={!hasUnread}
+      icon={Users}
+      title={name}
+      subtitle={t('clubs.memberCount', { count: memberCount })}
+      onPress={() => navigation.navigate('Club', { clubId: id, tab: hasUnread ? 'chat' : undefined })}
+      trailing={
+        hasUnread && (
+          <View style={styles.unread}>
+            <Text variant="small" face="semibold" color="onAccent">
+              {t('chat.unread', { count: unreadCount })}
+            </Text>
+          </View>
+        )
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  unread: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.plate,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,3 @@
+import type { GroupDriveSummary } from '@scenic/core/groupDrives/contract';
+
+export const isAhead = ({ status }: GroupDriveSummary): boolean => status === 'planned' || status === 'live';
