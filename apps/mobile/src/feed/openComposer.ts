@@ -1,6 +1,6 @@
 import type { RouteChoice } from '@scenic/core/feed/contract';
 import type { RouteSummary } from '@scenic/core/routes/route';
-import { create } from 'zustand';
+import { useEffect, useState } from 'react';
 import { whenSignedIn } from '../account/welcomeFlow';
 import { photoFiles } from '../media/photoFiles';
 import type { LocalPhoto } from '../media/photoFileTypes';
@@ -23,11 +23,17 @@ export interface ComposerStart extends Attachment {
 }
 
 /** Not in the screen's parameters: those go in the browser's address, and a line must not. */
-export const useComposerStart = create<ComposerStart>(() => ({}));
+let waiting: ComposerStart = {};
+
+export function useComposerStart(): ComposerStart {
+  const [start] = useState(waiting);
+  useEffect(() => void (waiting = {}), []);
+  return start;
+}
 
 export function openComposer(start: ComposerStart): void {
   whenSignedIn(() => {
-    useComposerStart.setState(start, true);
+    waiting = start;
     navigationRef.navigate('Compose');
   });
 }

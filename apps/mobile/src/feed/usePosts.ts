@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FeedQuery, Post } from '@scenic/core/feed/contract';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { queries } from '../api/client';
@@ -10,6 +11,9 @@ export function usePosts(whose: Pick<FeedQuery, 'clubId' | 'authorId'>): UseInfi
     queries.feed.list.infiniteOptions({
       input: (cursor: string | undefined) => ({ ...whose, language, cursor }),
       ...byCursor,
+      // Coming back to a feed fetches it again.
+      subscribed: useIsFocused(),
+      staleTime: 0,
       select: ({ pages }) => pages.flatMap(({ items }) => items),
     }),
   );

@@ -122,11 +122,21 @@ function RoutePage({ route }: { route: RouteDetail | undefined }) {
         {!route ? (
           <RouteBodySkeleton />
         ) : directions ? (
-          <RouteBody name={route.name} directions={directions} cursor={cursor} about={<RouteAbout route={route} />} />
+          <RouteBody
+            name={route.name}
+            directions={directions}
+            cursor={cursor}
+            about={
+              <>
+                <RouteAbout route={route} />
+                <RouteFeedRows route={route} />
+              </>
+            }
+          />
         ) : (
           <MissingMapBody route={route} />
         )}
-        {route && <RouteFeedRows route={route} />}
+        {route && !directions && <RouteFeedRows route={route} />}
         {route && <OwnerRows route={route} />}
         {route && <RouteOpinions routeId={route.id} />}
       </SheetScroll>

@@ -44,6 +44,7 @@ test('a deleted account leaves nothing in any table or in the media store', asyn
   const target = { targetType: 'post', targetId: theirs.id } as const;
   await Promise.all([
     givenPhoto(server, owner),
+    expect(owner.client.clubs.join({ inviteCode: 'ZZZZZZZZ' })).rejects.toMatchObject({ code: 'NOT_FOUND' }),
     owner.client.feed.like({ id: theirs.id }),
     owner.client.comments.add({ id: randomUUID(), ...target, text: MARKS.writing }),
     owner.client.moderation.report({ ...target, reason: 'spam' }),
