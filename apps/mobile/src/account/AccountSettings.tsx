@@ -44,6 +44,12 @@ export function AccountSettings({ profile }: { profile: Profile }): ReactNode {
         value={profile.shareLiveLocation}
         onChange={(shareLiveLocation) => changeProfile({ shareLiveLocation })}
       />
+      <SwitchRow
+        title={t('compete.board.setting')}
+        subtitle={t('compete.board.settingHint')}
+        value={profile.onLeaderboards}
+        onChange={(onLeaderboards) => changeProfile({ onLeaderboards })}
+      />
       <ListRow
         icon={LogOut}
         title={t('account.signOut')}

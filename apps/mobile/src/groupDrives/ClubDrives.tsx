@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queries } from '../api/client';
 import { Pane } from '../clubs/Pane';
+import { ClubChallenges } from '../compete/challenges/ClubChallenges';
 import { Button } from '../ui/Button';
 import { FailureNotice, Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
@@ -41,6 +42,7 @@ export function ClubDrives({ clubId }: { clubId: string }): ReactNode {
         <Notice icon={CalendarDays} title={t('groupDrives.empty.title')} text={t('groupDrives.empty.text')} />
       )}
       <Drives title={t('groupDrives.upcoming')} drives={drives.filter(isAhead)} />
+      <ClubChallenges clubId={clubId} />
       <Drives title={t('groupDrives.past')} drives={drives.filter((drive) => !isAhead(drive))} />
     </Pane>
   );

@@ -1,5 +1,8 @@
 import account from '../account/strings';
 import comments from '../comments/strings';
+import compete from '../compete/strings';
+import drives from '../drives/strings';
+import portfolio from '../portfolio/strings';
 import device from '../device/strings';
 import discover from '../discover/strings';
 import feed from '../feed/strings';
@@ -7,6 +10,7 @@ import outbox from '../outbox/strings';
 import library from '../library/strings';
 import moderation from '../moderation/strings';
 import notifications from '../notifications/strings';
+import offline from '../offline/strings';
 import opinions from '../opinions/strings';
 import pitstops from '../pitstops/strings';
 import places from '../places/strings';
@@ -27,6 +31,9 @@ export const FEATURE_STRINGS = {
   account,
   comments,
   common,
+  compete,
+  drives,
+  portfolio,
   chat,
   clubs,
   convoy,
@@ -38,6 +45,7 @@ export const FEATURE_STRINGS = {
   library,
   moderation,
   notifications,
+  offline,
   opinions,
   pitstops,
   places,

@@ -1,5 +1,6 @@
 import type { Notification } from '@scenic/core/notifications/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Medal from 'lucide-react-native/icons/medal';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { i18n } from '../i18n/i18n';
 import type { Glyph } from '../ui/Icon';
@@ -25,6 +26,12 @@ export function describeNotification({ event, actor }: Notification): Descriptio
         text: t(`groupDrives.news.${event.news}`, { name, title: event.title }),
         path: `group-drives/${event.driveId}`,
         isScheduled: event.news === 'soon',
+      };
+    case 'badgeEarned':
+      return {
+        icon: Medal,
+        text: t('portfolio.badgeEarned', { name: t(`portfolio.badge.${event.badgeId}`) }),
+        path: 'badges',
       };
     case 'routeComment':
       return { icon: MessageCircle, text: t('notifications.routeComment', { name }), path: `routes/${event.routeId}` };

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '../account/accountStore';
 import { GuestInvitation } from '../account/GuestInvitation';
+import { RecordButton } from '../drives/record/RecordButton';
+import { WaitingDrives } from '../drives/WaitingDrives';
 import { MyRoutes } from '../library/MyRoutes';
 import { NotificationsButton } from '../notifications/NotificationsButton';
+import { KeptRoutes } from '../offline/saved/KeptRoutes';
+import { PortfolioSummary } from '../portfolio/PortfolioSummary';
 import { useSettings } from '../settings/settingsStore';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
@@ -25,7 +30,9 @@ export function ProfileScreen(): ReactNode {
   ];
   return (
     <Screen isTab title={profile?.displayName ?? t('common.tabs.profile')} actions={profile && <NotificationsButton />}>
-      {!profile && <GuestInvitation />}
+      {profile ? <PortfolioSummary profile={profile} /> : <GuestInvitation />}
+      <RecordButton />
+      <WaitingDrives />
       <View>
         <ListRow
           opens
@@ -33,6 +40,12 @@ export function ProfileScreen(): ReactNode {
           title={t('settings.title')}
           subtitle={summary.join(' · ')}
           onPress={() => navigation.navigate('Settings')}
+        />
+        <ListRow
+          opens
+          icon={CloudDownload}
+          title={t('offline.list.title')}
+          onPress={() => navigation.navigate('Downloads')}
         />
         <ListRow
           opens
@@ -46,6 +59,7 @@ export function ProfileScreen(): ReactNode {
           <MyRoutes />
         </Section>
       )}
+      {!profile && <KeptRoutes />}
     </Screen>
   );
 }

@@ -2,12 +2,15 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { restoreSession } from '../account/session';
 import { followClubs } from '../chat/socket';
 import { keepRemindersInStep } from '../groupDrives/reminders';
+import { followHunts } from '../compete/hunts/hunting';
+import { startUploads } from '../drives/uploads';
 import { reportCrash } from '../crashes/reportCrash';
 import { onUncaughtError } from '../crashes/uncaught';
 import { followFlags } from '../flags/flagsStore';
 import { i18n } from '../i18n/i18n';
 import { pollNotifications } from '../notifications/polling';
 import { startOutbox } from '../outbox/appOutbox';
+import { catchUpOffline, keepOffline } from '../offline/keepOffline';
 import { keptStoresLoaded, onKeepFailed } from '../storage/keptStore';
 import { loadFonts } from '../theme/fonts';
 import { toast } from '../ui/toast';
@@ -17,11 +20,15 @@ import { RootNavigator } from './RootNavigator';
 async function startServices(): Promise<void> {
   await keptStoresLoaded();
   onUncaughtError(reportCrash);
+  keepOffline();
   await restoreSession();
+  catchUpOffline();
   followFlags();
   pollNotifications();
   followClubs();
   keepRemindersInStep();
+  followHunts();
+  await startUploads();
   await startOutbox();
 }
 

@@ -9,6 +9,14 @@ import { InvitationScreen } from '../clubs/InvitationScreen';
 import { resumeInvite } from '../clubs/pendingInvite';
 import { DriveFormScreen } from '../groupDrives/DriveFormScreen';
 import { GroupDriveScreen } from '../groupDrives/GroupDriveScreen';
+import { ChallengeScreen } from '../compete/challenges/ChallengeScreen';
+import { HuntScreen } from '../compete/hunts/HuntScreen';
+import { DriveScreen } from '../drives/DriveScreen';
+import { RecordScreen } from '../drives/record/RecordScreen';
+import { BadgesScreen } from '../portfolio/BadgesScreen';
+import { DriverScreen } from '../portfolio/DriverScreen';
+import { PassesScreen } from '../portfolio/PassesScreen';
+import { RoadsScreen } from '../portfolio/RoadsScreen';
 import { NavigationScreen } from '../drive/NavigationScreen';
 import { ResumeOffer } from '../drive/ResumeOffer';
 import { RouteScreen } from '../route/RouteScreen';
@@ -18,6 +26,7 @@ import { PostScreen } from '../feed/PostScreen';
 import { BlockedScreen } from '../moderation/BlockedScreen';
 import { TermsScreen } from '../moderation/TermsScreen';
 import { useFlags } from '../flags/flagsStore';
+import { DownloadsScreen } from '../offline/download/DownloadsScreen';
 import { PitstopsScreen } from '../pitstops/PitstopsScreen';
 import { CreditsScreen } from '../settings/CreditsScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
@@ -42,6 +51,7 @@ function useNavigationTheme(): NavigationTheme {
 }
 
 export function RootNavigator(): ReactNode {
+  const hasHunts = useFlags(({ treasureHunts }) => treasureHunts);
   const hasPitstops = useFlags(({ pitstopGuide }) => pitstopGuide);
   useEffect(
     () => useAccount.subscribe((now, before) => now.welcomeFor && !before.welcomeFor && showWelcomeIfDue()),
@@ -71,6 +81,14 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Compose" component={ComposeScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         {hasPitstops && <Stack.Screen name="Pitstops" component={PitstopsScreen} />}
+        <Stack.Screen name="Record" component={RecordScreen} />
+        <Stack.Screen name="Drive" component={DriveScreen} />
+        <Stack.Screen name="Driver" component={DriverScreen} />
+        <Stack.Screen name="Roads" component={RoadsScreen} />
+        <Stack.Screen name="Passes" component={PassesScreen} />
+        <Stack.Screen name="Badges" component={BadgesScreen} />
+        <Stack.Screen name="Challenge" component={ChallengeScreen} />
+        {hasHunts && <Stack.Screen name="Hunt" component={HuntScreen} />}
         <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
         <Stack.Screen
           name="Navigation"
@@ -78,6 +96,7 @@ export function RootNavigator(): ReactNode {
           options={{ animation: 'fade', gestureEnabled: false }}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Downloads" component={DownloadsScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="Blocked" component={BlockedScreen} />

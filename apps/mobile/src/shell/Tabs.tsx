@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
+import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CompeteScreen } from '../compete/CompeteScreen';
 import { DiscoverScreen } from '../discover/DiscoverScreen';
 import { CommunityScreen } from '../feed/CommunityScreen';
 import { PlannerScreen } from '../planner/PlannerScreen';
@@ -34,6 +36,7 @@ export function Tabs(): ReactNode {
       <Tab.Screen name="Discover" component={DiscoverScreen} options={tab(t('common.tabs.discover'), MapIcon)} />
       <Tab.Screen name="Planner" component={PlannerScreen} options={tab(t('common.tabs.planner'), Route)} />
       <Tab.Screen name="Community" component={CommunityScreen} options={tab(t('feed.community'), Users)} />
+      <Tab.Screen name="Compete" component={CompeteScreen} options={tab(t('compete.title'), Trophy)} />
       <Tab.Screen name="Profile" component={ProfileScreen} options={tab(t('common.tabs.profile'), UserRound)} />
     </Tab.Navigator>
   );

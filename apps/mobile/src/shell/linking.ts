@@ -13,7 +13,9 @@ export const linking: LinkingOptions<StackParams> = {
     // A screen that was opened by a link still has the tabs to go back to.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Discover: '', Planner: 'planner', Community: 'community', Profile: 'profile' } },
+      Tabs: {
+        screens: { Discover: '', Planner: 'planner', Community: 'community', Compete: 'compete', Profile: 'profile' },
+      },
       Route: 'routes/:id',
       Post: 'posts/:id',
       Compose: 'compose',
@@ -28,6 +30,15 @@ export const linking: LinkingOptions<StackParams> = {
       Navigation: 'drive',
       Settings: 'settings',
       Credits: 'credits',
+      Record: 'record',
+      Drive: 'drives/:driveId',
+      Driver: 'drivers/:userId',
+      Roads: 'drives',
+      Passes: 'passes',
+      Badges: 'badges',
+      Challenge: 'challenges/:id',
+      Hunt: 'hunts/:id',
+      Downloads: 'downloads',
       Terms: 'terms',
       Blocked: 'blocked',
     },

@@ -4,6 +4,7 @@ export type TabParams = {
   Discover: undefined;
   Planner: undefined;
   Community: undefined;
+  Compete: undefined;
   Profile: undefined;
 };
 
@@ -24,6 +25,15 @@ export type StackParams = {
   Notifications: undefined;
   Settings: undefined;
   Credits: undefined;
+  Record: undefined;
+  Drive: { driveId: string };
+  Driver: { userId: string };
+  Roads: undefined;
+  Passes: undefined;
+  Badges: undefined;
+  Challenge: { id: string };
+  Hunt: { id: string };
+  Downloads: undefined;
   Terms: undefined;
   Blocked: undefined;
 };

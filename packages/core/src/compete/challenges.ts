@@ -18,7 +18,7 @@ export const ChallengeSchema = v.object({
   badgeId: BadgeIdSchema,
   /** A competition has a ranking of its own. */
   isCompetition: v.boolean(),
-  club: v.nullable(v.object({ id: UuidSchema, name: v.string() })),
+  club: v.nullable(v.object({ id: UuidSchema, name: v.string(), isOwn: v.boolean() })),
   /** The caller's progress. */
   value: v.number(),
   completedAt: v.nullable(InstantSchema),

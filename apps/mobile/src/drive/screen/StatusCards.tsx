@@ -106,6 +106,7 @@ export const StatusCards = memo(function StatusCards(): ReactNode {
   const { t } = useTranslation();
   const { store, preview } = useSession();
   const isOnline = useIsOnline();
+  const canReroute = useDrive(({ reroutesOffline }) => isOnline || reroutesOffline);
   const { offer, isRouting, outcome, signal, trouble } = useDrive(({ nav, trouble }) => ({
     offer: nav.offer,
     // A retry does not make the last failure flicker.
@@ -114,14 +115,14 @@ export const StatusCards = memo(function StatusCards(): ReactNode {
     signal: preview ? undefined : signalStatus(nav),
     trouble,
   }));
-  const failure = outcome !== null && outcome !== 'sameRoad' ? outcome : isOnline ? undefined : 'offline';
+  const failure = outcome !== null && outcome !== 'sameRoad' ? outcome : canReroute ? undefined : 'offline';
 
   function status() {
     if (trouble === 'noTracking') {
       return <Card icon={TriangleAlert} title={t('drive.noTracking.title')} text={t('drive.noTracking.text')} />;
     }
     if (isRouting) return <Card icon={RefreshCw} title={t('drive.rerouting')} />;
-    if (signal && !outcome && (signal !== 'lost' || isOnline))
+    if (signal && !outcome && (signal !== 'lost' || canReroute))
       return <Card icon={SatelliteDish} title={t(`drive.signal.${signal}`)} />;
     if (failure)
       return <Card icon={failure === 'offline' ? CloudOff : TriangleAlert} title={t(`drive.failure.${failure}`)} />;

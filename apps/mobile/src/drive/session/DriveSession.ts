@@ -20,7 +20,9 @@ import { useAccount } from '../../account/accountStore';
 import { api } from '../../api/client';
 import { failureOf } from '../../api/failure';
 import { speech } from '../../device/speech';
+import { finishRecording } from '../../drives/record/recording';
 import { i18n, localeOf } from '../../i18n/i18n';
+import { Rerouter } from '../../offline/drive/Rerouter';
 import { useSettings } from '../../settings/settingsStore';
 import { rememberPosition } from '../../theme/sunPosition';
 import { toast } from '../../ui/toast';
@@ -37,6 +39,7 @@ export interface SessionState {
   /** What is being followed, which a reroute replaces. */
   directions: Directions;
   trouble: 'noVoice' | 'noTracking' | null;
+  reroutesOffline: boolean;
   isOver: boolean;
 }
 
@@ -52,7 +55,6 @@ const newDrive = ({ name, routeId }: DrivePlan, nav: NavState): KeptDrive => ({
   name,
   routeId,
   timeZone: getTimeZone(),
-  status: 'active',
   snapshot: snapshotOf(nav),
 });
 
@@ -65,9 +67,10 @@ export class DriveSession {
   track: Fix[] = [];
 
   private readonly source: Source;
+  private readonly rerouter: Rerouter;
   private readonly speaker = new Speaker(speech);
   /** Undefined in a preview, which is never recorded. */
-  private readonly recorder: Recorder | undefined;
+  readonly recorder: Recorder | undefined;
   private readonly resumes: KeptDrive | undefined;
   private unsubscribes: (() => void)[] = [];
 
@@ -77,7 +80,15 @@ export class DriveSession {
       ? resumeNavigation(directions, navSettings(), resumes.snapshot)
       : startNavigation(directions, navSettings());
     this.plan = plan;
-    this.store = createStore<SessionState>(() => ({ nav, directions, trouble: null, isOver: false }));
+    this.store = createStore<SessionState>(() => ({
+      nav,
+      directions,
+      trouble: null,
+      reroutesOffline: false,
+      isOver: false,
+    }));
+    this.rerouter = new Rerouter(directions.polyline);
+    void this.rerouter.worksOffline().then((reroutesOffline) => this.store.setState({ reroutesOffline }));
     this.preview = mode === 'preview' ? new PreviewSource() : undefined;
     this.source = this.preview ?? gpsSource(name);
     if (this.preview) return;
@@ -101,6 +112,8 @@ export class DriveSession {
     });
     if (this.resumes) void this.recall(this.resumes);
     this.recorder?.begin();
+    // Two drives at once would overlap, and the second would be refused.
+    if (this.recorder) finishRecording().catch(() => toast(i18n.t('common.keepFailed')));
     this.adopted();
     this.source
       .start({
@@ -153,7 +166,7 @@ export class DriveSession {
       toast(i18n.t(`drive.failure.${effect.failure}`));
     } else if (effect.type === 'reroute') {
       const { requestId, request } = effect;
-      api.routing.reroute({ ...this.plan.options, ...request }).then(
+      this.rerouter.reroute({ ...this.plan.options, ...request }).then(
         ({ skippedM, ...directions }) => this.send({ type: 'rerouted', requestId, directions, skippedM }),
         (error: unknown) =>
           this.send({ type: 'rerouteFailed', requestId, failure: rerouteFailureOf(failureOf(error)) }),

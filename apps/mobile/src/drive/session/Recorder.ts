@@ -11,7 +11,7 @@ export class Recorder {
 
   /** A full disk calls `onFailure` once, and never stops guidance. */
   constructor(
-    private readonly drive: KeptDrive,
+    readonly drive: KeptDrive,
     private readonly snapshot: () => Snapshot,
     private readonly onFailure: () => void,
   ) {}

@@ -14,7 +14,7 @@ const fixAt = (atMs: number): Fix => ({ lat: 47, lng: 9, atMs, accuracyM: 5 });
 describe('the journal', () => {
   async function givenDrive(id: string, drivenM: number) {
     const snapshot = { alongM: drivenM, lastFix: fixAt(10_000), doneStopsAtM: [], drivenM, topSpeedMps: 20 };
-    const drive: KeptDrive = { id, accountId: null, name: id, timeZone: 'UTC', status: 'active', snapshot };
+    const drive: KeptDrive = { id, accountId: null, name: id, timeZone: 'UTC', snapshot };
     await keepPlan(drive, PLAN);
     await keepFixes(drive, [fixAt(9000)]);
     await keepFixes(drive, [fixAt(10_000)]);

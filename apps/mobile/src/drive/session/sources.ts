@@ -1,6 +1,6 @@
 import type { Fix } from '@scenic/core/geo/fix';
 import { type NavState, PreviewDriver } from '@scenic/navigation';
-import { gps } from '../../device/gps';
+import { startListening, stopListening } from '../../device/tracking';
 import { i18n } from '../../i18n/i18n';
 import { rememberPosition, useSunPosition } from '../../theme/sunPosition';
 import { FixClock } from './FixClock';
@@ -23,23 +23,21 @@ export interface Source {
 export function gpsSource(driveName: string): Source {
   const clock = new FixClock(() => Date.now());
   let timer: ReturnType<typeof setInterval> | undefined;
-  let starting = Promise.resolve();
+  let deliver: (fixes: Fix[]) => void;
   return {
     start({ onFixes, onTick }) {
       timer = setInterval(() => onTick(clock.nowMs()), TICK_MS);
-      function deliver(fixes: Fix[]) {
+      deliver = (fixes) => {
         if (fixes.length === 0) return;
         const newest = fixes.reduce((a, b) => (b.atMs > a.atMs ? b : a));
         clock.noteDelivery(newest.atMs);
         onFixes(fixes, clock.nowMs());
-      }
-      return (starting = gps.startTracking(deliver, { title: driveName, body: i18n.t('drive.tracking') }));
+      };
+      return startListening(deliver, { title: driveName, body: i18n.t('drive.tracking') });
     },
-    async stop() {
+    stop() {
       clearInterval(timer);
-      // Stopping before the start has finished would leave the task running.
-      await starting.catch(() => undefined);
-      await gps.stopTracking();
+      return stopListening(deliver);
     },
   };
 }

@@ -29,16 +29,16 @@ export async function listChallenges(db: Db, viewerId: string | undefined): Prom
       join.onRef('challengeId', '=', 'challenges.id').on('userId', '=', sql<string>`${viewerId ?? null}`),
     )
     .selectAll('challenges')
-    .select(['clubs.name as clubName', 'value', 'completedAt'])
+    .select(['clubs.name as clubName', 'ownerId', 'value', 'completedAt'])
     .where('startsAt', '<=', new Date())
     .where('endsAt', '>', shownSince())
     .where((where) => where.or([where('endsAt', '>', new Date()), where('value', '>', 0)]))
     .orderBy('endsAt')
     .orderBy('challenges.id')
     .execute();
-  return rows.map(({ clubId, clubName, value, startsAt, endsAt, completedAt, ...challenge }) => ({
+  return rows.map(({ clubId, clubName, ownerId, value, startsAt, endsAt, completedAt, ...challenge }) => ({
     ...challenge,
-    club: clubId && clubName ? { id: clubId, name: clubName } : null,
+    club: clubId && clubName ? { id: clubId, name: clubName, isOwn: ownerId === viewerId } : null,
     value: value ?? 0,
     startsAt: startsAt.toISOString(),
     endsAt: endsAt.toISOString(),

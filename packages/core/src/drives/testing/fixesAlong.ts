@@ -7,10 +7,11 @@ const SPEED_MPS = 20;
 
 /** Clean fixes along a line, at 72 km/h. */
 export function fixesAlong(points: readonly LatLng[], startMs: number, everyM = 100): Fix[] {
-  return samplesAlong(measureLine(points), everyM).map(({ lat, lng }, i) => ({
+  const line = measureLine(points);
+  return samplesAlong(line, everyM).map(({ lat, lng }, i, { length }) => ({
     lat,
     lng,
-    atMs: startMs + (i * everyM * 1000) / SPEED_MPS,
+    atMs: startMs + Math.round((1000 * line.lengthM * i) / (length - 1) / SPEED_MPS),
     accuracyM: 5,
   }));
 }
