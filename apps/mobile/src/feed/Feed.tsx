@@ -1,4 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useUnsent } from '../outbox/appOutbox';
 import { UnsentCard } from '../outbox/UnsentCard';
 import { space } from '../theme/tokens';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { FailureBanner } from '../ui/FailureBanner';
 import { useBottomInset } from '../ui/Footer';
 import { FailureNotice, Notice } from '../ui/Notice';
 import { openComposer } from './openComposer';
@@ -62,7 +63,7 @@ export function Feed({ clubId, header }: { clubId?: string; header?: ReactNode }
           {unsent.map((entry) => (
             <UnsentCard key={entry.id} entry={entry} />
           ))}
-          {posts && <FailureBanner error={error} />}
+          {posts && error && <Banner icon={CloudOff} text={t('feed.outOfDate')} />}
         </View>
       }
       ListEmptyComponent={<>{empty}</>}

@@ -39,6 +39,7 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps): ReactNode {
     busy: pick.isPending && pick.variables === source,
     onPress: () => pick.mutate(source),
   });
+  const [library, camera] = [button('library'), button('camera')];
   return (
     <Section title={t('feed.compose.photos', { at: photos.length, of: MAX_PHOTOS })} gap={space.md}>
       {photos.length > 0 && (
@@ -62,8 +63,8 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps): ReactNode {
       )}
       {room > 0 && (
         <ButtonRow>
-          <Button icon={Images} {...button('library')} />
-          {problem !== 'cameraRefused' && <Button icon={Camera} {...button('camera')} />}
+          <Button icon={Images} {...library} />
+          {problem !== 'cameraRefused' && <Button icon={Camera} {...camera} />}
         </ButtonRow>
       )}
     </Section>

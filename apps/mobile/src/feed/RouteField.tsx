@@ -21,6 +21,8 @@ import { Text } from '../ui/Text';
 import { type Attachment, attachmentOf } from './openComposer';
 import type { RoutePreview } from './useRoutePreview';
 
+const ENDS = ['keepStart', 'keepEnd'] as const;
+
 interface RouteFieldProps {
   attachment: Attachment;
   preview: RoutePreview;
@@ -61,7 +63,7 @@ export function RouteField({ attachment, preview, onChange, nameField }: RouteFi
       )}
       {(trim || isTooShort) && (
         <View>
-          {(['keepStart', 'keepEnd'] as const).map((end) => (
+          {ENDS.map((end) => (
             <SwitchRow
               key={end}
               title={t(`library.publish.${end}`)}

@@ -8,7 +8,7 @@ import { sessionHeaders } from '../api/send';
 import { serverUrl } from '../api/serverUrl';
 import { Icon } from '../ui/Icon';
 
-/** Fills its parent. It is cached in memory only, so nothing of a club stays on the device. */
+/** Fills its parent. A phone caches it in memory only, so that it does not outlast a membership. */
 export function Photo({ photoKey, size }: { photoKey: string; size: PhotoSize }): ReactNode {
   const isOnline = useIsOnline();
   const [failedWhile, setFailedWhile] = useState<{ isOnline: boolean }>();

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { givenScene, MARKS } from '../access/testing/scene';
 import { givenPost } from '../feed/testing/givenPost';
+import { sweepMedia } from '../media/sweep';
 import { fetchAs, givenPhoto, picture, upload } from '../media/testing/photos';
 import { givenServer } from '../testing/startTestServer';
 import { givenUser, type TestUser } from '../testing/users';
@@ -25,10 +28,13 @@ async function tablesHolding(texts: string[]): Promise<string[]> {
   return found;
 }
 
-async function filesOf({ id }: TestUser): Promise<string[]> {
-  const { objects } = await server.services.media.listAll('/', { recursive: true });
-  return [...objects].flatMap((object) => (object.isFile && object.key.includes(id) ? object.key : []));
+/** Files and folders. */
+async function pathsOf({ id }: TestUser): Promise<string[]> {
+  const folder = path.join(server.services.settings.dataDir, 'media');
+  return (await readdir(folder, { recursive: true })).filter((name) => name.includes(id));
 }
+
+const filesOf = async (user: TestUser) => (await pathsOf(user)).filter((name) => name.endsWith('.jpg'));
 
 async function exportOf(user: TestUser): Promise<Record<string, string>> {
   const files = unzipSync(new Uint8Array(await (await fetchAs(server, user, '/me/export')).arrayBuffer()));
@@ -60,12 +66,12 @@ test('a deleted account leaves nothing in any table or in the media store', asyn
   await expect(owner.client.profile.get()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
   expect((await member.client.feed.list({})).items).toMatchObject([{ id: theirs.id, likeCount: 0, commentCount: 0 }]);
   expect((await member.client.feed.list({ clubId })).items).toEqual([]);
-  await expect.poll(() => filesOf(owner), { timeout: 20_000 }).toEqual([]);
   await expect.poll(() => tablesHolding(traces), { timeout: 20_000 }).toEqual([]);
+  expect(await pathsOf(owner)).toEqual([]);
   expect(await filesOf(member)).toHaveLength(2);
 });
 
-test('what races a deletion is refused or deleted, and leaves no file that the sweep does not know', async () => {
+test('what races a deletion is refused or deleted, and leaves nothing once the sweep has run', async () => {
   const [user, other] = await Promise.all([givenUser(server), givenUser(server)]);
   const { id } = await givenPost(server, other);
   const photoKeys = [await givenPhoto(server, user)];
@@ -77,9 +83,13 @@ test('what races a deletion is refused or deleted, and leaves no file that the s
     user.client.feed.like({ id }),
   ]);
   for (const outcome of outcomes) if (outcome.status === 'rejected') expect(outcome.reason.code).toBe('UNAUTHORIZED');
-  const loose = (await server.db.selectFrom('looseFiles').select('key').execute()).map(({ key }) => key);
-  for (const file of await filesOf(user)) expect(loose).toContain(file.replace(/^feed\//, ''));
-  expect((await tablesHolding([user.id])).filter((table) => table !== 'loose_files')).toEqual([]);
+  await server.db
+    .updateTable('looseFiles')
+    .set({ removeAt: new Date(0) })
+    .execute();
+  await sweepMedia.run(server.services, {});
+  await expect.poll(() => tablesHolding([user.id]), { timeout: 20_000 }).toEqual([]);
+  expect(await pathsOf(user)).toEqual([]);
 });
 
 test('the export holds every table with rows of the driver, and nothing of anyone else', async () => {

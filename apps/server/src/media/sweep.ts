@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { Job } from '../jobs/job';
 import type { Services } from '../services';
-import { fileOf } from './store';
+import { fileOf, removeFoldersOf } from './store';
 
 /** The row stays locked while its files go, so that a new upload under the same key waits. False when none is due. */
-function removeLooseFile({ db, media }: Services): Promise<boolean> {
+function removeLooseFile({ db, media, settings }: Services): Promise<boolean> {
   return db.transaction().execute(async (transaction) => {
     const due = await transaction
       .selectFrom('looseFiles')
@@ -18,6 +18,9 @@ function removeLooseFile({ db, media }: Services): Promise<boolean> {
     const { key } = due;
     const isInUse = await transaction.selectFrom('photos').select('key').where('key', '=', key).executeTakeFirst();
     if (!isInUse) await Promise.all([media.delete(fileOf(key, 'full')), media.delete(fileOf(key, 'feed'))]);
+    const [, ownerId] = key.split('/');
+    const owner = await transaction.selectFrom('users').select('id').where('id', '=', ownerId).executeTakeFirst();
+    if (!owner) await removeFoldersOf(settings, key);
     await transaction.deleteFrom('looseFiles').where('key', '=', key).execute();
     return true;
   });
