@@ -17,7 +17,14 @@ const TARGETS = {
   },
   web: {
     title: 'the app for the web',
-    inputs: ['apps/mobile', 'packages/core', 'packages/navigation', 'scripts/web.js'],
+    inputs: [
+      'apps/mobile',
+      'packages/core',
+      'packages/navigation',
+      'packages/router',
+      'scripts/serviceWorker.js',
+      'scripts/web.js',
+    ],
     output: 'dist/web/index.html',
     run: async () => (await import('./web.js')).exportWeb(),
   },

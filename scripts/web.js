@@ -2,6 +2,7 @@ import { cp, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/pro
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { makeInstallable } from './serviceWorker.js';
 import { EXPO, EXPO_ENV, fromRoot, runNode } from './steps.js';
 
 /** Files that libraries fetch at run time, which Metro therefore does not bundle. */
@@ -29,6 +30,7 @@ export async function exportWeb() {
     cwd: fromRoot('apps/mobile'),
     env: { ...EXPO_ENV, NODE_ENV: 'production' },
   });
+  await makeInstallable(staging);
   const files = await readdir(staging, { recursive: true });
   await Promise.all(
     files.filter((file) => /\.(m?js|css|wasm|ttf)$/.test(file)).map((file) => precompress(path.join(staging, file))),

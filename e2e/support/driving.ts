@@ -10,7 +10,7 @@ const STEP_S = 3;
 
 /** Moves a phone's fake GPS along a line, on a clock of its own that runs faster than the page's. */
 export class Car {
-  readonly line: MeasuredLine;
+  line: MeasuredLine;
   alongM = 0;
   private atMs: number | undefined;
 
@@ -19,6 +19,12 @@ export class Car {
     { polyline }: Pick<Directions, 'polyline'>,
   ) {
     this.line = measureLine(decodePolyline(polyline));
+  }
+
+  /** Turns onto another line, at its start. */
+  follow({ polyline }: Pick<Directions, 'polyline'>): void {
+    this.line = measureLine(decodePolyline(polyline));
+    this.alongM = 0;
   }
 
   /** Delivers one fix for each place, a step apart in time. */

@@ -31,6 +31,7 @@ export async function newPhone(browser: Browser, url: string, options: PhoneOpti
     locale: 'en-IE',
     timezoneId: 'Europe/Andorra',
     reducedMotion: 'reduce',
+    serviceWorkers: 'block',
     ...contextOptions,
   });
   context.setDefaultTimeout(45_000);

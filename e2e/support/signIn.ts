@@ -5,10 +5,10 @@ import type { Phone } from './phone';
 
 export const newAddress = () => `${randomUUID()}@example.com`;
 
-/** The last code that the shared server printed for this address. */
-async function codeFor(email: string) {
+/** The last code that a server printed for this address. */
+async function codeFor(email: string, logFile: string) {
   const read = async () =>
-    [...(await readFile(inject('andorra').logFile, 'utf8')).matchAll(/Sign-in code for (\S+): (\d{6})/g)].findLast(
+    [...(await readFile(logFile, 'utf8')).matchAll(/Sign-in code for (\S+): (\d{6})/g)].findLast(
       ([, address]) => address === email,
     )?.[2];
   await expect.poll(read).toBeDefined();
@@ -16,17 +16,17 @@ async function codeFor(email: string) {
 }
 
 /** From the Welcome screen, in English. */
-export async function signIn({ page, tap, see }: Phone, email = newAddress()) {
+export async function signIn({ page, tap, see }: Phone, email = newAddress(), logFile = inject('andorra').logFile) {
   await page.getByLabel('E-mail', { exact: true }).fill(email);
   await tap('Send code');
   await see(/in the server’s terminal/);
-  await page.getByLabel('Code', { exact: true }).fill(await codeFor(email));
+  await page.getByLabel('Code', { exact: true }).fill(await codeFor(email, logFile));
   return email;
 }
 
 /** Signs a new driver in, and goes through onboarding on its defaults. */
-export async function signUp(phone: Phone, displayName = 'Ana') {
-  const email = await signIn(phone);
+export async function signUp(phone: Phone, displayName = 'Ana', logFile?: string) {
+  const email = await signIn(phone, newAddress(), logFile);
   await phone.page.getByLabel('Display name').fill(displayName);
   for (const button of ['Next', 'Next', 'Done']) await phone.tap(button);
   return email;

@@ -3,14 +3,15 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { queries } from '../api/client';
+import { useIsOnline } from '../api/connection';
 import { byCursor } from '../api/paging';
-import { RouteCard, THUMBNAIL_SIZE } from '../discover/RouteCard';
-import { space } from '../theme/tokens';
+import { THUMBNAIL_SIZE } from '../discover/RouteCard';
+import { useSavedRoutes } from '../offline/saved/savedRoutes';
 import { Button } from '../ui/Button';
 import { FailureNotice, Notice } from '../ui/Notice';
 import { ListSkeleton } from '../ui/Skeleton';
+import { SavedRouteCards } from './SavedRouteCards';
 
 export function MyRoutes(): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +26,9 @@ export function MyRoutes(): ReactNode {
   } = useInfiniteQuery(
     queries.library.list.infiniteOptions({ input: (cursor: string | undefined) => ({ cursor }), ...byCursor }),
   );
+  const isOnline = useIsOnline();
+  const onDevice = useSavedRoutes((saved) => saved.routes);
+  if ((!routes || !isOnline) && onDevice.length > 0) return <SavedRouteCards routes={onDevice} />;
   if (!routes)
     return error ? (
       <FailureNotice error={error} onRetry={refetch} />
@@ -41,14 +45,8 @@ export function MyRoutes(): ReactNode {
   }
   return (
     <>
-      <View style={styles.cards}>
-        {items.map((route) => (
-          <RouteCard key={route.id} route={route} mark={t(route.isPublic ? 'library.public' : 'library.private')} />
-        ))}
-      </View>
+      <SavedRouteCards routes={items} />
       {hasNextPage && <Button label={t('common.showMore')} busy={isFetchingNextPage} onPress={fetchNextPage} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ cards: { marginHorizontal: -space.lg } });

@@ -2,8 +2,10 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { StyleSpecification } from 'maplibre-gl';
 import { useMemo } from 'react';
 import * as v from 'valibot';
+import { useIsOnline } from '../api/connection';
 import { send } from '../api/send';
 import { serverUrl } from '../api/serverUrl';
+import { useDownloadedStyle } from '../offline/download/useDownloadedStyle';
 import { useSettings } from '../settings/settingsStore';
 import { useTheme } from '../theme/theme';
 import { LABELS_START } from './overlays';
@@ -30,12 +32,13 @@ export function useBaseStyle(showBestRoads: boolean): StyleSpecification | undef
   const { scheme, colors } = useTheme();
   const language = useSettings((settings) => settings.language);
   const url = `${serverUrl}/map/style.json?scheme=${scheme}&language=${language}`;
-  const { data: style, errorUpdateCount } = useQuery({
+  const { data: served, errorUpdateCount } = useQuery({
     queryKey: ['mapStyle', url],
     queryFn: ({ signal }) => fetchStyle(url, signal),
     placeholderData: keepPreviousData,
     gcTime: Infinity,
   });
+  const style = useDownloadedStyle(!useIsOnline() || (!served && errorUpdateCount > 0)) ?? served;
   const hasFailed = !style && errorUpdateCount > 0;
 
   return useMemo(() => {

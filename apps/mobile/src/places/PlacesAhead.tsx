@@ -59,7 +59,7 @@ export function PlacesAhead({ directions, alongM, onAddStop, onClose }: PlacesAh
       onClose={onClose}
       header={<FilterBar filters={['all', ...categoriesFor(refuel)]} value={filter} onChange={setFilter} />}
     >
-      {isOffline && pois && <Banner icon={CloudOff} text={t('places.ahead.offline')} />}
+      {isOffline && pois && !pois.isDownloaded && <Banner icon={CloudOff} text={t('places.ahead.offline')} />}
       {warning && (
         <Banner
           icon={KIND_ICONS[refuel]}

@@ -2,6 +2,7 @@ import type { Directions, Waypoint } from '@scenic/core/routing/directions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DownloadRow } from '../offline/download/DownloadRow';
 import { PlacesAlongRoute } from '../places/PlacesAlongRoute';
 import { space } from '../theme/tokens';
 import { Section } from '../ui/Section';
@@ -17,6 +18,7 @@ import { StepsRow } from './StepsRow';
 
 interface RouteBodyProps {
   name: string;
+  routeId?: string;
   directions: Directions;
   cursor: Cursor;
   /** Comes after the chart. */
@@ -27,7 +29,7 @@ interface RouteBodyProps {
 }
 
 /** All that there is to say about a line, for its own page and for the Planner. */
-export function RouteBody({ name, directions, cursor, about, actions, onAddStop }: RouteBodyProps): ReactNode {
+export function RouteBody({ name, routeId, directions, cursor, about, actions, onAddStop }: RouteBodyProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.body}>
@@ -35,6 +37,7 @@ export function RouteBody({ name, directions, cursor, about, actions, onAddStop 
         <RouteFigures lengthKm={directions.lengthKm} durationS={directions.durationS} ascentM={directions.ascentM} />
         <ElevationChart directions={directions} cursor={cursor} />
       </View>
+      <DownloadRow name={name} routeId={routeId} directions={directions} />
       {about}
       <RouteNotices directions={directions} />
       <RouteMerits directions={directions} />

@@ -12,6 +12,7 @@ import { RouteFeedRows } from '../feed/RouteFeedRows';
 import { OwnerRows } from '../library/OwnerRows';
 import { SaveRouteButton } from '../library/SaveRouteButton';
 import { ShareRouteButton } from '../library/ShareRouteButton';
+import { useSavedRoute } from '../offline/saved/savedRoutes';
 import { RouteOpinions } from '../opinions/RouteOpinions';
 import { useSettings } from '../settings/settingsStore';
 import type { StackParams } from '../shell/screens';
@@ -39,11 +40,9 @@ export function RouteScreen({
 }: NativeStackScreenProps<StackParams, 'Route'>): ReactNode {
   const { t } = useTranslation();
   const language = useSettings((settings) => settings.language);
-  const {
-    data: route,
-    error,
-    refetch,
-  } = useQuery(queries.routes.get.queryOptions({ input: { id: params.id, language } }));
+  const { data, error, refetch } = useQuery(queries.routes.get.queryOptions({ input: { id: params.id, language } }));
+  const onDevice = useSavedRoute(params.id);
+  const route = data ?? onDevice;
   useEffect(() => navigation.setOptions({ title: route?.name }), [navigation, route?.name]);
 
   if (route || !error) return <RoutePage key={params.id} route={route} />;
@@ -123,6 +122,7 @@ function RoutePage({ route }: { route: RouteDetail | undefined }) {
           <RouteBodySkeleton />
         ) : directions ? (
           <RouteBody
+            routeId={route.id}
             name={route.name}
             directions={directions}
             cursor={cursor}

@@ -44,6 +44,8 @@ export async function addWebApp(app: FastifyInstance, prefix: string, folder: st
         preCompressed: true,
         cacheControl: false,
         setHeaders(response, file) {
+          // The first screen's address has no final slash, and so lies just outside the worker's own folder.
+          if (path.basename(file).startsWith('sw.js')) response.setHeader('service-worker-allowed', prefix);
           const isHashed = HASHED_NAME.test(path.basename(file));
           response.setHeader('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
         },

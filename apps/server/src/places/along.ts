@@ -4,6 +4,7 @@ import { distanceM } from '@scenic/core/geo/measure';
 import { decodePolyline } from '@scenic/core/geo/polyline';
 import type { AlongRequest } from '@scenic/core/places/contract';
 import { FUEL_GAP_M, type PoiAlong, type PoiCategory, type RefuelGap } from '@scenic/core/places/place';
+import { refuelGaps } from '@scenic/core/places/refuelGaps';
 import type { Span } from '@scenic/core/routing/directions';
 import { type Detour, type DetoursRequest, LineIndex } from '@scenic/router';
 import type { Db } from '../db/schema';
@@ -70,17 +71,6 @@ function isOutdone(poi: PoiRow & Detour, ahead: readonly (PoiRow & Detour)[], po
     if (ahead[i].category === poi.category && ahead[i].detourM < poi.detourM / 3) return true;
   }
   return false;
-}
-
-/** `stations` are in order along the line. */
-export function refuelGaps(
-  stations: readonly Pick<PoiAlong, 'placeId' | 'alongM'>[],
-  { fromM, toM }: Span,
-  longM: number,
-): RefuelGap[] {
-  return [{ placeId: null, alongM: fromM }, ...stations]
-    .map(({ placeId, alongM }, i) => ({ fromM: alongM, toM: stations[i]?.alongM ?? toM, lastPlaceId: placeId }))
-    .filter((gap) => gap.toM - gap.fromM >= longM);
 }
 
 export async function findPlacesAlong(

@@ -26,7 +26,11 @@ async function terrainAround([west, south, east, north]: Bounds, folder: string)
   return hasTerrain ? [Math.floor(west), Math.floor(south), Math.ceil(east), Math.ceil(north)] : undefined;
 }
 
-export async function startDrawer({ key, folder, bounds }: MapBuild): Promise<Drawer> {
+export async function startDrawer({
+  key,
+  folder,
+  bounds,
+}: Pick<MapBuild, 'key' | 'folder' | 'bounds'>): Promise<Drawer> {
   const terrainFolder = path.join(folder, TERRAIN_FOLDER);
   const files: BasemapFiles = { features: await readShared(path.join(folder, BASEMAP_FILE)), terrainFolder, bounds };
   const pool = new Piscina<Drawing, Uint8Array>({

@@ -9,8 +9,10 @@ import * as v from 'valibot';
 import type { RateLimit } from '../http/rateLimits';
 import { guestKey } from '../http/rateLimits';
 import { noMapInstalled } from '../maps/builds';
+import { addDownloads } from '../offline/http';
 import type { Services } from '../services';
 import { type Drawer, startDrawer } from './drawer';
+import { mapUrls } from './paths';
 
 const PICTURES: RateLimit = { points: 1500, perS: 60 };
 const MAX_PICTURE_PX = 1200;
@@ -64,13 +66,16 @@ async function fetchUnderlay(url: string): Promise<MapStyle> {
   return (await reply.json()) as MapStyle;
 }
 
-export async function addTiles(app: FastifyInstance, { map, settings, limits, log }: Services): Promise<void> {
+export async function addTiles(app: FastifyInstance, services: Services): Promise<void> {
+  const { map, settings, limits, log } = services;
   const current = await map.keep(startDrawer, (drawer) => drawer.close());
   function drawer(): Drawer {
     const found = current();
     if (!found) throw noMapInstalled();
     return found;
   }
+
+  addDownloads(app, services, drawer);
 
   /** A URL that names the build in use never changes its answer. One from an older style gets today's map, briefly. */
   function cacheFor({ params }: FastifyRequest, reply: FastifyReply): FastifyReply {
@@ -89,12 +94,7 @@ export async function addTiles(app: FastifyInstance, { map, settings, limits, lo
       });
     }
     const { buildKey, terrainBounds } = drawer();
-    const base = `${request.protocol}://${request.host}/map`;
-    const urls = {
-      tiles: `${base}/${buildKey}/tiles/{z}/{x}/{y}.mvt`,
-      terrain: `${base}/${buildKey}/terrain/{z}/{x}/{y}.webp?scheme=${options.scheme}`,
-      glyphs: `${base}/${buildKey}/glyphs/{fontstack}/{range}.pbf`,
-    };
+    const urls = mapUrls(`${request.protocol}://${request.host}`, buildKey, options.scheme);
     reply.header('cache-control', 'no-cache');
     return mapStyle({ ...options, urls, terrainBounds, underlay });
   });

@@ -1,8 +1,8 @@
 import { Refusal } from '@scenic/core/api/errors';
-import { COLUMNS, type GraphColumns, type RoadGraph, type Table } from '@scenic/router';
+import { indexSegments, COLUMNS, type GraphColumns, type RoadGraph, type Table } from '@scenic/router';
 import { fillAttributes, Schedules } from './attributes';
 import type { RoadCollector } from './collector';
-import { fillGeometry, type HeightAt, indexSegments } from './geometry';
+import { fillGeometry, type HeightAt } from './geometry';
 import { groupBy } from './growing';
 import { addCostProfiles } from './costProfiles';
 import { markIslands } from './islands';

@@ -2,6 +2,7 @@ import { encodePolylineE6 } from '@scenic/core/geo/polyline';
 import { ascentOf } from '@scenic/core/routing/ascent';
 import { type Directions, ELEVATION_STEP_M } from '@scenic/core/routing/directions';
 import type { Plan } from '../directions/fastest';
+import { runToEnd, type Sliced } from '../rejoin/searcher';
 import { type Course, courseOfPlan } from './course';
 import { difficultyOf, steepestPct } from './difficulty';
 import { cleanElevation } from './elevation';
@@ -15,16 +16,20 @@ import { pieceAtM, tracePieces } from './trace';
 /** A short route is judged as if it were this long, so that three bends in a street do not make it challenging. */
 const MIN_RATED_KM = 5;
 
-export function describeCourse(course: Course): Directions {
+export function* describeInSlices(course: Course): Sliced<Directions> {
   const { pieces, trip } = course;
   const { graph } = trip;
   const trace = tracePieces(graph, pieces);
+  yield;
   const { timeMarks, speedLimits, tunnels, offGround, unmatched, gaps } = spansOf(graph, pieces, trace);
   const gapsM = gaps.reduce((sumM, { fromM, toM }) => sumM + toM - fromM, 0);
   const lengthKm = (Math.round(trace.lengthM) - gapsM) / 1000;
 
+  yield;
   const elevation = cleanElevation({ pointAtM: trace.pointAtM, pointHeightM: trace.pointHeightM, offGround, gaps });
+  yield;
   const steps = stepsOf(course, trace);
+  yield;
   const facts = factsOf(graph, pieces, trace);
   const contents = contentsOf(course);
   const { highlights, fuelAtM } = landmarksPassed(graph, pieces, trace);
@@ -33,8 +38,11 @@ export function describeCourse(course: Course): Directions {
       highlight.elevationM ??= elevation[Math.round(highlight.atM / ELEVATION_STEP_M)] ?? undefined;
   }
 
+  yield;
+  const polyline = encodePolylineE6(trace.latE6, trace.lngE6);
+  yield;
   const directions: Directions = {
-    polyline: encodePolylineE6(trace.latE6, trace.lngE6),
+    polyline,
     lengthKm,
     durationS: timeMarks[timeMarks.length - 1].atS,
     ascentM: ascentOf(elevation),
@@ -63,6 +71,8 @@ export function describeCourse(course: Course): Directions {
   if (gaps.length > 0) directions.gaps = gaps;
   return directions;
 }
+
+export const describeCourse = (course: Course): Directions => runToEnd(describeInSlices(course));
 
 /** Puts a plan into words. Its path has one leg from each waypoint to the next. */
 export const describePlan = (plan: Plan): Directions => describeCourse(courseOfPlan(plan));

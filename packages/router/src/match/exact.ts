@@ -6,7 +6,7 @@ import { E6, toE6 } from '../describe/trace';
 import { isEverDrivable } from '../graph/access';
 import { edgeLengthM, isBackward, segmentOf } from '../graph/edges';
 import { E7, type RoadGraph } from '../graph/roadGraph';
-import type { Searcher } from '../rejoin/searcher';
+import type { Searcher, Sliced } from '../rejoin/searcher';
 import type { EdgePoint } from '../search/path';
 import { bothWays } from '../search/snap';
 import { type Laid, pointAtM, snapToPoint } from './laidLine';
@@ -82,13 +82,15 @@ function followFurthest(graph: RoadGraph, line: MeasuredLine, first: number, sta
   return best;
 }
 
+const POINTS_PER_SLICE = 100;
+
 /** Follows a line for as long as it keeps each node of our roads, as every line of our own does. */
-export function followExactly(
+export function* followExactly(
   { graph, index }: Searcher,
   line: MeasuredLine,
   first: number,
   mayFollow: (edge: number) => boolean,
-): ExactRun {
+): Sliced<ExactRun> {
   const startsAt = (point: number): EdgePoint[] =>
     index
       .near(line.points[point], ON_THE_ROAD_M)
@@ -113,6 +115,7 @@ export function followExactly(
     );
     if (run.last === last) break;
     for (const part of run.laid) laid.push(part);
+    if (Math.floor(run.last / POINTS_PER_SLICE) > Math.floor(last / POINTS_PER_SLICE)) yield;
     last = run.last;
   }
   return { laid, last };

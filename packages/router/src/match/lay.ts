@@ -30,10 +30,15 @@ const lengthOf = ({ pointAtM }: MeasuredLine, { first, last }: Omit<Chain, 'laid
 const isConvincing = (line: MeasuredLine, chain: Chain): boolean =>
   chain.laid.length > 0 && lengthOf(line, chain) >= Math.min(MIN_CHAIN_M, line.lengthM * 0.8);
 
-function exactChains(searcher: Searcher, line: MeasuredLine, { mayFollow }: LayOptions, stride: number): Chain[] {
+function* exactChains(
+  searcher: Searcher,
+  line: MeasuredLine,
+  { mayFollow }: LayOptions,
+  stride: number,
+): Sliced<Chain[]> {
   const chains: Chain[] = [];
   for (let first = 0; first < line.points.length - 1;) {
-    const chain = { first, ...followExactly(searcher, line, first, mayFollow) };
+    const chain = { first, ...(yield* followExactly(searcher, line, first, mayFollow)) };
     if (isConvincing(line, chain)) chains.push(chain);
     first = chain.last > first ? chain.last : first + stride;
   }
@@ -42,7 +47,7 @@ function exactChains(searcher: Searcher, line: MeasuredLine, { mayFollow }: LayO
 
 /** Exact chains, with the stretches between them matched as far as they can be. */
 function* chainsOf(searcher: Searcher, line: MeasuredLine, whole: MeasuredLine, options: LayOptions): Sliced<Chain[]> {
-  const exact = exactChains(searcher, line, options, Math.ceil(whole.points.length / MAX_EXACT_PROBES));
+  const exact = yield* exactChains(searcher, line, options, Math.ceil(whole.points.length / MAX_EXACT_PROBES));
   const spacingM = Math.max(SPACING_M, whole.lengthM / MAX_OBSERVATIONS);
   const chains: Chain[] = [];
   for (let i = 0; i <= exact.length; i++) {

@@ -2,7 +2,7 @@ import { Refusal } from '@scenic/core/api/errors';
 import { distanceM, turnDeg } from '@scenic/core/geo/measure';
 import type { Reroute, RerouteRequest } from '@scenic/core/routing/requests';
 import { type Course, isRoad, type RoadPiece } from '../describe/course';
-import { describeCourse } from '../describe/describe';
+import { describeInSlices } from '../describe/describe';
 import { isBackward, reverseOf, segmentOf } from '../graph/edges';
 import { Trip } from '../rules/trip';
 import type { Departure, Query } from '../search/query';
@@ -167,14 +167,21 @@ export function* reroute(searcher: Searcher, request: RerouteRequest): Sliced<Re
 
   for (const point of orThroughRoad(searcher, trip, position, nearest)) {
     const driver = { point, departures: departuresFrom(graph, point, headingDeg) };
+    yield;
     const ahead = yield* lineAhead(searcher, trip, point, stored, request);
+    yield;
     const rejoined = yield* request.goal === 'fastest'
       ? goFastest(searcher, driver, ahead)
       : rejoinLine(searcher, driver, ahead, request);
     if (!rejoined) continue;
     const spliced = addStop ? yield* insertStop(searcher, rejoined.course, addStop) : rejoined.course;
+    yield;
     const course = yield* mend(searcher, spliced, 'turns');
-    const directions = describeCourse({ ...course, startsWithUTurn: startsWithUTurn(course, driver, headingDeg) });
+    yield;
+    const directions = yield* describeInSlices({
+      ...course,
+      startsWithUTurn: startsWithUTurn(course, driver, headingDeg),
+    });
     return { ...directions, skippedM: Math.round(rejoined.skippedM) };
   }
   throw new Refusal('NO_ROUTE', 'No open road leads from this position back to the route.');

@@ -7,9 +7,10 @@ export type Searcher = Pick<Pathfinder, 'graph' | 'index' | 'search' | 'boundFor
 /** Work that pauses every few milliseconds, so that a phone can draw in between. One runs on a searcher at a time. */
 export type Sliced<Result> = Generator<void, Result, void>;
 
-const EDGES_PER_SLICE = 500;
+const EDGES_PER_SLICE = 100;
 
 export function* findInSlices(searcher: Searcher, query: Query, bound = searcher.boundFor(query)): Sliced<Found[]> {
+  yield;
   searcher.search.begin(query, bound);
   while (!searcher.search.advance(EDGES_PER_SLICE)) yield;
   return searcher.search.results();

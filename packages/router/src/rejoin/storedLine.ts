@@ -31,8 +31,11 @@ export interface StoredLine {
 
 /** Lays a frozen line onto today's roads. Its waypoints need not include its ends. */
 export function* openStoredLine(searcher: Searcher, request: PlannedLine): Sliced<StoredLine> {
-  const line = measureLine(decodePolyline(request.polyline));
-  const { points, lengthM } = line;
+  const points = decodePolyline(request.polyline);
+  yield;
+  const line = measureLine(points);
+  yield;
+  const { lengthM } = line;
   if (lengthM > MAX_IMPORT_KM * 1000) throw new Refusal('BAD_REQUEST', `The line is longer than ${MAX_IMPORT_KM} km.`);
   const laid = yield* layStoredLine(searcher, new Trip(searcher.graph, request, null), line, request.gaps);
   const between = [...(request.waypoints ?? [])].sort((a, b) => a.atM - b.atM);

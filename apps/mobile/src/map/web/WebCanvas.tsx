@@ -1,6 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { boundsOf } from '@scenic/core/geo/latLng';
 import {
+  addProtocol,
   type GeoJSONSource,
   Map as WebMap,
   type MapMouseEvent,
@@ -10,6 +11,8 @@ import {
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { webAppUrl } from '../../api/serverUrl';
+import { KEPT_PROTOCOL } from '../../offline/download/files/fileStore';
+import { loadKeptFile } from '../../offline/download/files/keptProtocol';
 import { type CameraTarget, type CanvasProps, FIT_DURATION_MS, MAX_ZOOM } from '../canvasProps';
 import { fromLngLat, lineAt, toLngLat } from '../geometry';
 import { LABELS_START, OVERLAY_SOURCES, type OverlayLayer } from '../overlays';
@@ -17,6 +20,7 @@ import { LineDragHandle } from './LineDragHandle';
 import { WebMarker } from './WebMarker';
 
 setWorkerUrl(`${webAppUrl}/maplibre-gl-worker.mjs`);
+addProtocol(KEPT_PROTOCOL, loadKeptFile);
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 

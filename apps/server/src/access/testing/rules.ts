@@ -82,6 +82,8 @@ export const RULES: Record<string, Rule> = {
   'POST /gpx': [OPEN],
   'POST /offline/plan': [OPEN],
   'POST /offline/roads': [OPEN],
+  'POST /offline/plan': [OPEN],
+  'POST /offline/roads': [OPEN],
   'GET /map/style.json': [OPEN],
   'GET /map/picture.webp': [OPEN],
   'GET /map/:build/tiles/:z/:x/:y.mvt': [OPEN],

@@ -1,0 +1,31 @@
+import { Refusal } from '@scenic/core/api/errors';
+import type { Reroute, RerouteRequest } from '@scenic/core/routing/requests';
+import { readGraph } from '../graph/graphFile';
+import { reroute } from '../rejoin/reroute';
+import type { Searcher, Sliced } from '../rejoin/searcher';
+import { NO_BOUND } from '../search/query';
+import { Search } from '../search/search';
+import { SegmentIndex } from '../search/segmentIndex';
+
+/** A driver with no kept road this near is on one that was left out, and a route from elsewhere would mislead. */
+const ON_KEPT_ROAD_M = 150;
+
+/** Reroutes on the roads of one download. It runs one request at a time. */
+export interface Corridor {
+  reroute(request: RerouteRequest): Sliced<Reroute>;
+}
+
+export function openCorridor(file: ArrayBuffer): Corridor {
+  const graph = readGraph(file);
+  const index = new SegmentIndex(graph);
+  // The corridor is narrow, which bounds a search well enough.
+  const searcher: Searcher = { graph, index, search: new Search(graph), boundFor: () => NO_BOUND };
+  return {
+    *reroute(request) {
+      if (index.near(request.position, ON_KEPT_ROAD_M).length === 0) {
+        throw new Refusal('OUTSIDE_MAP', 'This position lies outside the downloaded roads.');
+      }
+      return yield* reroute(searcher, request);
+    },
+  };
+}
