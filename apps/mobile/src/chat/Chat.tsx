@@ -19,7 +19,7 @@ import { MessageForm } from './MessageForm';
 import { MessageRow, UnsentRow } from './MessageRow';
 import { MessageSheet } from './MessageSheet';
 import { useSocket } from './socket';
-import { useUnsent } from './unsent';
+import { useUnsentMessages } from './unsent';
 
 function useMarkRead({ id: clubId, unreadCount }: Club, number: number | undefined): void {
   const isFocused = useIsFocused();
@@ -39,8 +39,9 @@ export function Chat({ club }: { club: Club }): ReactNode {
   const isDown = useSocket((socket) => socket.isDown);
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetching } = useInfiniteQuery(historyOf(club.id));
   const messages = data?.pages.flatMap(({ items }) => items) ?? [];
-  const unsent = useUnsent((all) => all.messages).filter(
-    ({ id, clubId }) => clubId === club.id && !messages.some((message) => message.id === id),
+  const unsent = useUnsentMessages((all) => all.messages).filter(
+    ({ id, clubId, accountId }) =>
+      accountId === myId && clubId === club.id && !messages.some((message) => message.id === id),
   );
   const [chosen, setChosen] = useState<Message>();
   useMarkRead(club, messages.at(0)?.number);

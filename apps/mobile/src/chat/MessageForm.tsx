@@ -17,14 +17,15 @@ const useDrafts = create<Partial<Record<string, string>>>(() => ({}));
 
 export function MessageForm({ clubId }: { clubId: string }): ReactNode {
   const { t } = useTranslation();
-  const key = `${useProfile()?.id} ${clubId}`;
+  const accountId = useProfile()?.id;
+  const key = `${accountId} ${clubId}`;
   const draft = useDrafts((drafts) => drafts[key] ?? '');
   const setDraft = (text: string) => useDrafts.setState({ [key]: text });
   const parsed = v.safeParse(MessageTextSchema, draft);
 
   function send() {
-    if (!parsed.success) return;
-    sendMessage(clubId, parsed.output);
+    if (!parsed.success || !accountId) return;
+    sendMessage({ accountId, clubId, text: parsed.output });
     setDraft('');
   }
 

@@ -10,7 +10,7 @@ import { radius, size, space } from '../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { discard, sendUnsent, type Unsent } from './unsent';
+import { discard, messageSender, type Unsent } from './unsent';
 
 interface MessageRowProps {
   message: Message;
@@ -57,7 +57,7 @@ export function UnsentRow({ message: { id, text, hasFailed } }: { message: Unsen
   return (
     <View style={styles.unsent}>
       {hasFailed && <IconButton icon={Trash2} color="inkSoft" label={t('common.delete')} onPress={() => discard(id)} />}
-      {hasFailed && <IconButton icon={RefreshCw} label={t('common.retry')} onPress={sendUnsent} />}
+      {hasFailed && <IconButton icon={RefreshCw} label={t('common.retry')} onPress={messageSender.send} />}
       <View style={[styles.slip, styles.mine, styles.text]}>
         <Text>{text}</Text>
         <Text variant="small" face="italic" color={hasFailed ? 'caution' : 'inkSoft'}>

@@ -9,7 +9,7 @@ import { sessionToken } from '../api/send';
 import { serverUrl } from '../api/serverUrl';
 import { DRIVES } from '../groupDrives/driveQueries';
 import { receive } from './history';
-import { sendUnsent, useUnsent } from './unsent';
+import { messageSender } from './unsent';
 
 const RETRY_MS = 15_000;
 
@@ -48,7 +48,7 @@ export function followClubs(): void {
   socket.on('connect', () => {
     useSocket.setState({ isDown: false });
     catchUp();
-    sendUnsent();
+    void messageSender.send();
   });
   socket.on('connect_error', onDown);
   socket.on('disconnect', (reason) => reason !== 'io client disconnect' && onDown());
@@ -59,10 +59,7 @@ export function followClubs(): void {
   });
 
   onlineManager.subscribe(reconnect);
-  useAccount.subscribe(({ profile }, before) => {
-    if (profile?.id === before.profile?.id) return;
-    useUnsent.setState({ messages: [] });
-    reconnect();
-  });
+  useAccount.subscribe((now, before) => now.profile?.id !== before.profile?.id && reconnect());
+  messageSender.start();
   reconnect();
 }

@@ -44,7 +44,10 @@ export function Members({ club }: { club: Club }): ReactNode {
       footer={isOwner && <Button kind="primary" icon={UserPlus} label={t('clubs.invite.title')} onPress={invite} />}
     >
       {club.description !== '' && <Text selectable>{club.description}</Text>}
-      <Section title={t('clubs.memberCount', { count: club.memberCount })}>
+      <Section
+        title={t('clubs.memberCount', { count: club.memberCount })}
+        hint={isOwner ? undefined : t('clubs.invite.byOwner')}
+      >
         {!data && (error ? <FailureNotice error={error} onRetry={refetch} /> : <ListSkeleton />)}
         {data?.items.map((member) => (
           <ListRow

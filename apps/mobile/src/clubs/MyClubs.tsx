@@ -7,9 +7,8 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useProfile } from '../account/accountStore';
-import { whenSignedIn } from '../account/welcomeFlow';
 import { queries } from '../api/client';
+import { STATUS_POLL_MS } from '../groupDrives/driveQueries';
 import { DriveRow } from '../groupDrives/DriveRow';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
@@ -27,13 +26,12 @@ const DRIVES_SHOWN = 3;
 
 export function MyClubs(): ReactNode {
   const { t } = useTranslation();
-  const enabled = useProfile() !== null;
-  const { data, error, refetch } = useQuery(queries.clubs.list.queryOptions({ enabled }));
-  const drives = useQuery(queries.groupDrives.upcoming.queryOptions({ enabled })).data?.items ?? [];
+  const { data, error, refetch } = useQuery(queries.clubs.list.queryOptions());
+  const drives =
+    useQuery(queries.groupDrives.upcoming.queryOptions({ refetchInterval: STATUS_POLL_MS })).data?.items ?? [];
   const [sheet, setSheet] = useState<'create' | 'join'>();
-  const open = (wanted: typeof sheet) => () => whenSignedIn(() => setSheet(wanted));
   const close = () => setSheet(undefined);
-  const clubs = enabled ? data?.items : [];
+  const clubs = data?.items;
 
   function list() {
     if (!clubs) return error ? <FailureNotice error={error} onRetry={refetch} /> : <ListSkeleton />;
@@ -58,8 +56,8 @@ export function MyClubs(): ReactNode {
       )}
       {list()}
       <ButtonRow>
-        <Button fill icon={KeyRound} label={t('clubs.join.open')} onPress={open('join')} />
-        <Button fill icon={Plus} label={t('clubs.create')} onPress={open('create')} />
+        <Button fill icon={KeyRound} label={t('clubs.join.open')} onPress={() => setSheet('join')} />
+        <Button fill icon={Plus} label={t('clubs.create')} onPress={() => setSheet('create')} />
       </ButtonRow>
       {sheet === 'create' && <ClubSheet onClose={close} />}
       {sheet === 'join' && <JoinSheet onClose={close} />}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../account/accountStore';
 import { whenSignedIn } from '../account/welcomeFlow';
 import { MyClubs } from '../clubs/MyClubs';
+import { useUnreadMessages } from '../clubs/useUnreadMessages';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { space } from '../theme/tokens';
 import { Notice } from '../ui/Notice';
@@ -18,6 +19,7 @@ export function CommunityScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
   const [part, setPart] = useState<(typeof PARTS)[number]>('feed');
+  const unread = useUnreadMessages();
   if (!profile) {
     const signIn = { kind: 'primary', label: t('account.signIn'), onPress: () => whenSignedIn(() => {}) } as const;
     return (
@@ -26,7 +28,10 @@ export function CommunityScreen(): ReactNode {
       </Screen>
     );
   }
-  const options = PARTS.map((value) => ({ value, label: t(`feed.part.${value}`) }));
+  const options = PARTS.map((value) => ({
+    value,
+    label: t(`feed.part.${value}`) + (value === 'clubs' && unread > 0 ? ` (${unread})` : ''),
+  }));
   return (
     <Screen isTab scrolls={false} title={t('feed.community')} actions={<NotificationsButton />}>
       <View style={styles.switch}>

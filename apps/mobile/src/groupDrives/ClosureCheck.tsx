@@ -3,6 +3,7 @@ import { VEHICLES } from '@scenic/core/routing/options';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Construction from 'lucide-react-native/icons/construction';
 import Info from 'lucide-react-native/icons/info';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../i18n/i18n';
@@ -18,6 +19,11 @@ export function ClosureCheck({ closures }: { closures: Closures }): ReactNode {
     who: vehicle,
     text: closures[vehicle].map((notice) => noticeText(notice, t, format)).join('\n'),
   }));
+  const season = closures.usualSeason;
+  if (closed.length === 0 && season) {
+    const text = t('route.season', { from: format.month(season.fromMonth), to: format.month(season.toMonth) });
+    return <Banner icon={Snowflake} title={t('groupDrives.check.offSeason')} text={text} />;
+  }
   if (closed.length === 0) return <FactLine icon={CircleCheck} color="scenic" text={t('groupDrives.check.clear')} />;
   const isSameForAll = closed[0].text === closed.at(1)?.text;
   return (isSameForAll ? [{ ...closed[0], who: 'all' as const }] : closed).map(({ who, text }) => (

@@ -37,17 +37,26 @@ import { useMeeting } from './useMeeting';
 const resolver = valibotResolver(v.required(DriveWordsSchema));
 type Words = v.InferOutput<typeof DriveWordsSchema>;
 
-/** Schedules a drive, or changes the one given. */
-export function DriveForm({ clubId, drive }: { clubId: string; drive: GroupDrive | undefined }): ReactNode {
+interface DriveFormProps {
+  clubId: string;
+  /** Given to change a drive. */
+  drive: GroupDrive | undefined;
+  initialRoute: RouteSummary | undefined;
+}
+
+/** A private route's name often names its owner's street, so it is never offered. */
+const titleFrom = (route: RouteSummary | undefined): string => (route && route.source !== 'user' ? route.name : '');
+
+export function DriveForm({ clubId, drive, initialRoute }: DriveFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [id] = useState(() => drive?.id ?? randomUUID());
   const [sheet, setSheet] = useState<'route' | 'place'>();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  const { route, meetAt, meetingPlace, keepEnd, preview, isChanged, choose } = useMeeting(clubId, drive);
+  const { route, meetAt, meetingPlace, keepEnd, preview, isChanged, choose } = useMeeting(clubId, drive, initialRoute);
   const { control, handleSubmit, getValues, setValue, formState } = useForm<Words>({
     resolver,
-    defaultValues: { title: drive?.title ?? '', note: drive?.note ?? '' },
+    defaultValues: { title: drive?.title ?? titleFrom(initialRoute), note: drive?.note ?? '' },
   });
   const save = useChange({
     send(words: Words) {
@@ -71,15 +80,13 @@ export function DriveForm({ clubId, drive }: { clubId: string; drive: GroupDrive
   });
   function pickRoute(picked: RouteSummary) {
     setSheet(undefined);
-    // A private route's name often names its owner's street.
-    const title = getValues('title');
-    if (picked.source !== 'user' && (title === '' || title === route?.name)) setValue('title', picked.name);
+    if (getValues('title') === titleFrom(route)) setValue('title', titleFrom(picked));
     choose({ route: picked, meetingPlace: undefined });
   }
 
   const isTimeRefused = save.isError && failureOf(save.error) === 'BAD_REQUEST';
   // Nothing goes to the club that its organiser has not seen.
-  const isReady = route ? preview.isSuccess && !preview.isPlaceholderData && !!meetingPlace : !isNew;
+  const isReady = !!meetingPlace && (!route || (preview.isSuccess && !preview.isPlaceholderData));
   return (
     <Screen
       title={t(isNew ? 'groupDrives.form.new' : 'groupDrives.form.edit')}
@@ -108,7 +115,7 @@ export function DriveForm({ clubId, drive }: { clubId: string; drive: GroupDrive
           <ListRow
             opens
             icon={MapPin}
-            title={meetingPlace?.name || t('groupDrives.routeStart')}
+            title={meetingPlace?.name ?? t('common.loading')}
             subtitle={t('groupDrives.meetingPlace')}
             onPress={() => setSheet('place')}
           />
@@ -125,7 +132,14 @@ export function DriveForm({ clubId, drive }: { clubId: string; drive: GroupDrive
           onChange={(time) => choose({ meetAt: wallClockOf(time) })}
         />
       </Field>
-      {route && <MeetingPreview preview={preview} keepEnd={keepEnd} onKeepEnd={(keepEnd) => choose({ keepEnd })} />}
+      {route && (
+        <MeetingPreview
+          preview={preview}
+          onMeetAt={({ lat, lng }) => choose({ meetingPlace: { lat, lng, name: '' } })}
+          keepEnd={keepEnd}
+          onKeepEnd={(keepEnd) => choose({ keepEnd })}
+        />
+      )}
       <TextField
         control={control}
         name="title"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GroupDrive } from '@scenic/core/groupDrives/contract';
+import type { Directions } from '@scenic/core/routing/directions';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Flag from 'lucide-react-native/icons/flag';
@@ -14,12 +15,19 @@ import { useChange } from '../api/useChange';
 import { ConfirmedRow } from '../clubs/ConfirmedRow';
 import { fileNameOf } from '../device/fileTypes';
 import { handOverFile } from '../device/files';
+import { DownloadRow } from '../offline/download/DownloadRow';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { DRIVES } from './driveQueries';
 import { isAhead } from './status';
 
-export function MemberRows({ drive }: { drive: GroupDrive }): ReactNode {
+export function MemberRows({
+  drive,
+  directions,
+}: {
+  drive: GroupDrive;
+  directions: Directions | undefined;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, clubId, title } = drive;
@@ -33,6 +41,7 @@ export function MemberRows({ drive }: { drive: GroupDrive }): ReactNode {
   return (
     <View>
       {isAhead(drive) && <ListRow icon={CalendarPlus} title={t('groupDrives.calendar')} onPress={calendar.mutate} />}
+      {directions && isAhead(drive) && drive.myAnswer === 'yes' && <DownloadRow name={title} directions={directions} />}
       <ListRow
         opens
         icon={MessagesSquare}

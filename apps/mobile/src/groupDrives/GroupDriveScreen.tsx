@@ -80,7 +80,7 @@ function DrivePage({ drive }: { drive: GroupDrive }): ReactNode {
           )}
           {isAhead(drive) && <ClosureCheck closures={drive.closures} />}
           {note !== '' && <Text selectable>{note}</Text>}
-          <MemberRows drive={drive} />
+          <MemberRows drive={drive} directions={directions} />
         </View>
         {drive.canManage && isAhead(drive) && <OrganiserRows drive={drive} />}
         <Attendees drive={drive} />

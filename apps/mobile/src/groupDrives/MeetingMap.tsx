@@ -17,14 +17,15 @@ interface MeetingMapProps {
   insets: EdgeInsets;
   cars?: readonly MapMarker[];
   cursor?: LatLng;
+  onPress?: (at: LatLng) => void;
 }
 
-export function MeetingMap({ directions, meetingPlace, insets, cars = [], cursor }: MeetingMapProps): ReactNode {
+export function MeetingMap({ directions, meetingPlace, cars = [], ...map }: MeetingMapProps): ReactNode {
   const { t } = useTranslation();
   const lines = useMemo(() => routeLines(directions), [directions]);
   const fit = useMemo(() => boundsAround([...lineOf(directions).points, meetingPlace]), [directions, meetingPlace]);
   const label = t('groupDrives.meetingPlace');
   const meeting: MapMarker = { id: 'meeting', at: meetingPlace, kind: 'place', icon: Users, selected: true, label };
   const markers = [...stopMarkers(directions, t), meeting, ...cars];
-  return <MapView insets={insets} fit={fit} lines={lines} markers={markers} cursor={cursor} showBestRoads={false} />;
+  return <MapView {...map} fit={fit} lines={lines} markers={markers} showBestRoads={false} />;
 }

@@ -1,3 +1,4 @@
+import type { LatLng } from '@scenic/core/geo/latLng';
 import type { DrivePreview } from '@scenic/core/groupDrives/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -12,6 +13,7 @@ import { SwitchRow } from '../ui/ListRow';
 import { FailureNotice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Loading, Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 import { ClosureCheck } from './ClosureCheck';
 import { MeetingMap } from './MeetingMap';
 
@@ -20,12 +22,14 @@ const MAP_HEIGHT = 200;
 
 interface MeetingPreviewProps {
   preview: UseQueryResult<DrivePreview>;
+  onMeetAt: (place: LatLng) => void;
   keepEnd: boolean;
   onKeepEnd: (keepEnd: boolean) => void;
 }
 
 export function MeetingPreview({
   preview: { data, error, refetch },
+  onMeetAt,
   keepEnd,
   onKeepEnd,
 }: MeetingPreviewProps): ReactNode {
@@ -47,7 +51,12 @@ export function MeetingPreview({
     return (
       <>
         <View style={styles.plate}>
-          <MeetingMap directions={data.directions} meetingPlace={data.meetingPlace} insets={NO_INSETS} />
+          <MeetingMap
+            directions={data.directions}
+            meetingPlace={data.meetingPlace}
+            insets={NO_INSETS}
+            onPress={onMeetAt}
+          />
         </View>
         <ClosureCheck closures={data.closures} />
       </>
@@ -55,13 +64,16 @@ export function MeetingPreview({
   }
 
   return (
-    <Section
-      title={t('groupDrives.form.preview')}
-      hint={isTrimmed ? t('groupDrives.form.trimmed') : undefined}
-      gap={space.md}
-    >
+    <Section title={t('groupDrives.form.preview')} hint={t('groupDrives.form.tapMap')} gap={space.md}>
       {content()}
-      {isTrimmed && <SwitchRow title={t('library.publish.keepEnd')} value={keepEnd} onChange={onKeepEnd} />}
+      {isTrimmed && (
+        <View>
+          <Text variant="small" color="inkSoft">
+            {t('groupDrives.form.trimmed')}
+          </Text>
+          <SwitchRow title={t('library.publish.keepEnd')} value={keepEnd} onChange={onKeepEnd} />
+        </View>
+      )}
     </Section>
   );
 }

@@ -22,11 +22,17 @@ function nextSundayMorning(): string {
   return wallClockOf(day);
 }
 
+/** A tapped point, or a route's start, may have no name of its own. */
+async function withName({ lat, lng, name }: MeetingPlace): Promise<MeetingPlace> {
+  return { lat, lng, name: name || ((await nameOfPoint({ lat, lng })) ?? `${lat.toFixed(4)}, ${lng.toFixed(4)}`) };
+}
+
 /** Where, when and along which route a drive is to be, with the server's preview of it. */
-export function useMeeting(clubId: string, drive: GroupDrive | undefined) {
+export function useMeeting(clubId: string, drive: GroupDrive | undefined, initialRoute: RouteSummary | undefined) {
   const [initial] = useState<Choices>(() => ({
     meetAt: drive?.meetAtLocal ?? nextSundayMorning(),
     keepEnd: true,
+    route: initialRoute,
     meetingPlace: drive?.meetingPlace,
   }));
   const [choices, setChoices] = useState(initial);
@@ -38,14 +44,14 @@ export function useMeeting(clubId: string, drive: GroupDrive | undefined) {
       placeholderData: keepPreviousData,
     }),
   );
-  const start = preview.isPlaceholderData ? undefined : preview.data?.meetingPlace;
-  const { data: namedStart } = useQuery({
-    queryKey: ['namedMeetingPlace', start],
-    queryFn: start ? async () => ({ ...start, name: start.name || ((await nameOfPoint(start)) ?? '') }) : skipToken,
+  const place = meetingPlace ?? (preview.isPlaceholderData ? undefined : preview.data?.meetingPlace);
+  const { data: namedPlace } = useQuery({
+    queryKey: ['namedMeetingPlace', place],
+    queryFn: place ? () => withName(place) : skipToken,
   });
   return {
     ...choices,
-    meetingPlace: meetingPlace ?? namedStart,
+    meetingPlace: namedPlace,
     preview,
     isChanged: choices !== initial,
     choose: (change: Partial<Choices>) => setChoices((before) => ({ ...before, ...change })),

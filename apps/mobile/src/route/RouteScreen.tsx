@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { queries } from '../api/client';
 import { failureOf } from '../api/failure';
 import { RouteFeedRows } from '../feed/RouteFeedRows';
+import { ScheduleRow } from '../groupDrives/ScheduleRow';
 import { OwnerRows } from '../library/OwnerRows';
 import { SaveRouteButton } from '../library/SaveRouteButton';
 import { ShareRouteButton } from '../library/ShareRouteButton';
@@ -129,7 +130,10 @@ function RoutePage({ route }: { route: RouteDetail | undefined }) {
             about={
               <>
                 <RouteAbout route={route} />
-                <RouteFeedRows route={route} />
+                <View>
+                  <RouteFeedRows route={route} />
+                  <ScheduleRow routeId={route.id} />
+                </View>
               </>
             }
           />

@@ -18,7 +18,7 @@ export type StackParams = {
   Invitation: { code: string };
   GroupDrive: { id: string };
   /** With `id`, it changes that drive. */
-  GroupDriveForm: { clubId: string; id?: string };
+  GroupDriveForm: { clubId: string; id?: string; routeId?: string };
   Welcome: undefined;
   Suggestions: undefined;
   Pitstops: undefined;

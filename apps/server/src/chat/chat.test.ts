@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { givenClub } from '../clubs/testing/givenClub';
+import { listenOnLan } from '../http/lan';
 import { block } from '../moderation/blocks';
 import { listen } from '../realtime/testing/listen';
 import { startServer } from '../server';
@@ -73,6 +76,20 @@ test('sign-out and deletion close a socket, and it opens for no guest', async ()
   await eventually(() => expect(listeners.map(({ socket }) => socket.connected)).toEqual([false, false]));
   for (const token of [member.token, undefined])
     await expect(listen(server.url, token)).rejects.toThrow('UNAUTHORIZED');
+});
+
+test('a phone on the local network gets its messages over HTTPS', async () => {
+  const { dataDir } = server.services.settings;
+  const lan = await listenOnLan(server.app.server, { host: '127.0.0.1', port: 0, addresses: ['127.0.0.1'], dataDir });
+  onTestFinished(lan.close);
+  const { clubId, owner, member } = await givenClub(server);
+  const { texts } = await listen(
+    lan.urls[0],
+    member.token,
+    await readFile(path.join(dataDir, 'lan-certificate.pem'), 'utf8'),
+  );
+  await say(owner, clubId, 'Over TLS');
+  await eventually(() => expect(texts).toEqual(['Over TLS']));
 });
 
 test('on PostgreSQL, a message reaches a member who is connected to another server', async ({ skip }) => {

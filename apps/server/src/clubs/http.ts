@@ -10,11 +10,11 @@ const { clubs } = userApi;
 export const clubsHandlers = api.clubs.router({
   list: clubs.list.handler(async ({ context: { db, userId } }) => ({ items: await listClubs(db, userId) })),
   create: clubs.create.handler(({ input, context: { db, userId } }) => createClub(db, userId, input)),
-  invitation: clubs.invitation.handler(({ input, context: { db, userId, guest } }) =>
-    readInvitation(db, { ...input, userId, guest }),
+  invitation: clubs.invitation.handler(({ input, context: { db, keys, userId, guest } }) =>
+    readInvitation({ db, keys }, { ...input, userId, guest }),
   ),
-  join: clubs.join.handler(async ({ input, context: { db, userId, guest, realtime } }) => {
-    const club = await joinClub(db, { ...input, userId, guest });
+  join: clubs.join.handler(async ({ input, context: { db, keys, userId, guest, realtime } }) => {
+    const club = await joinClub({ db, keys }, { ...input, userId, guest });
     await realtime.clubChanged(club.id);
     return club;
   }),

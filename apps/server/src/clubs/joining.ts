@@ -7,6 +7,7 @@ import { asUser } from '../accounts/asUser';
 import { refundAttempt, spendAttempt } from '../accounts/attempts';
 import type { Db } from '../db/schema';
 import type { RateLimit } from '../http/rateLimits';
+import type { Services } from '../services';
 import { asOwner, clubIdsOf, memberIdsOf } from './membership';
 import { MEMBER_COUNT, readClub } from './queries';
 
@@ -14,7 +15,9 @@ const GUESSES_PER_USER: RateLimit = { points: 10, perS: 900 };
 /** Twenty people on one Wi-Fi may each mistype it a few times. */
 const GUESSES_PER_ADDRESS: RateLimit = { points: 200, perS: 900 };
 
-export interface Guess {
+type GuessServices = Pick<Services, 'db' | 'keys'>;
+
+interface Guess {
   userId: string;
   guest: string;
   inviteCode: string;
@@ -23,8 +26,12 @@ export interface Guess {
 const newInviteCode = (): string =>
   Array.from({ length: INVITE_CODE_LENGTH }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join('');
 
-async function limitingGuesses<Found>(db: Db, { userId, guest }: Guess, find: () => Promise<Found>): Promise<Found> {
-  const [userKey, addressKey] = [`invite:${userId}`, `invite:${guest}`];
+async function limitingGuesses<Found>(
+  { db, keys }: GuessServices,
+  { userId, guest }: Guess,
+  find: () => Promise<Found>,
+): Promise<Found> {
+  const [userKey, addressKey] = [userId, guest].map((who) => keys.keyedHash('invites tried by', who));
   await spendAttempt(db, userKey, GUESSES_PER_USER);
   await spendAttempt(db, addressKey, GUESSES_PER_ADDRESS);
   const found = await find();
@@ -83,12 +90,15 @@ export function createClub(
   });
 }
 
-export const readInvitation = (db: Db, guess: Guess): Promise<Pick<Club, 'name' | 'description' | 'memberCount'>> =>
-  limitingGuesses(db, guess, () => clubInviting(db, guess));
+export const readInvitation = (
+  services: GuessServices,
+  guess: Guess,
+): Promise<Pick<Club, 'name' | 'description' | 'memberCount'>> =>
+  limitingGuesses(services, guess, () => clubInviting(services.db, guess));
 
-export const joinClub = (db: Db, guess: Guess): Promise<Club> =>
-  limitingGuesses(db, guess, () =>
-    asUser(db, guess.userId, async (transaction) =>
+export const joinClub = (services: GuessServices, guess: Guess): Promise<Club> =>
+  limitingGuesses(services, guess, () =>
+    asUser(services.db, guess.userId, async (transaction) =>
       admit(transaction, guess.userId, (await clubInviting(transaction, guess)).id),
     ),
   );

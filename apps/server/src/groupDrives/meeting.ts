@@ -2,7 +2,7 @@ import tzLookup from '@photostructure/tz-lookup';
 import { Refusal } from '@scenic/core/api/errors';
 import { distanceM } from '@scenic/core/geo/measure';
 import type { Closures, DrivePreview, Meeting, MeetingPlace } from '@scenic/core/groupDrives/contract';
-import type { Directions } from '@scenic/core/routing/directions';
+import { isInSeason, type Season } from '@scenic/core/routes/route';
 import { VEHICLES } from '@scenic/core/routing/options';
 import { DateTime } from 'luxon';
 import { asUser } from '../accounts/asUser';
@@ -41,18 +41,23 @@ export async function freezeRoute(db: Db, userId: string, routeId: string, meeti
   return { directions: trimmed, meetingPlace, routeId: null, isPrivateRoute: true };
 }
 
+async function seasonMissed(db: Db, routeId: string | null, month: number): Promise<Season | undefined> {
+  const route = await db.selectFrom('routes').select('season').where('id', '=', routeId).executeTakeFirst();
+  return route?.season && !isInSeason(route.season, month) ? route.season : undefined;
+}
+
 async function closuresAt(
-  { routing }: Pick<Services, 'routing'>,
+  { db, routing }: Pick<Services, 'db' | 'routing'>,
   userId: string,
-  { polyline, waypoints, gaps }: Directions,
-  meetAt: Date,
+  { routeId, directions: { polyline, waypoints, gaps } }: FrozenRoute,
+  meetAt: DateTime,
 ): Promise<Closures> {
-  const line = { polyline, waypoints, gaps, departAt: meetAt.toISOString() };
+  const line = { polyline, waypoints, gaps, departAt: meetAt.toJSDate().toISOString() };
   try {
     const [car, motorcycle] = await Promise.all(
       VEHICLES.map(async (vehicle) => (await routing.run(userId, 'check', { ...line, vehicle })).closures),
     );
-    return { car, motorcycle };
+    return { car, motorcycle, usualSeason: await seasonMissed(db, routeId, meetAt.month) };
   } catch (error) {
     // A line beyond the installed map can still be driven.
     if (error instanceof Refusal) return null;
@@ -62,12 +67,12 @@ async function closuresAt(
 
 /** It asks the router, so call it before the transaction that stores it. */
 export async function settleMeeting(
-  services: Pick<Services, 'routing'>,
+  services: Pick<Services, 'db' | 'routing'>,
   userId: string,
   route: FrozenRoute,
   typedTime: string,
 ): Promise<SettledMeeting> {
   const timeZone = tzLookup(route.meetingPlace.lat, route.meetingPlace.lng);
-  const meetAt = DateTime.fromISO(typedTime, { zone: timeZone }).toJSDate();
-  return { ...route, timeZone, meetAt, closures: await closuresAt(services, userId, route.directions, meetAt) };
+  const meetAt = DateTime.fromISO(typedTime, { zone: timeZone });
+  return { ...route, timeZone, meetAt: meetAt.toJSDate(), closures: await closuresAt(services, userId, route, meetAt) };
 }

@@ -1,4 +1,4 @@
-import type { RouteSummary, Season } from '@scenic/core/routes/route';
+import { isInSeason, type RouteSummary } from '@scenic/core/routes/route';
 import type { Reason } from '@scenic/core/suggestions/reasons';
 import type { Candidate, SuggestionRequest } from './suggester';
 
@@ -24,9 +24,6 @@ export function likeness(a: Character, b: Character): number {
   const either = new Set([...a.roadTypes, ...b.roadTypes]).size;
   return 0.7 * (shared / (either || 1)) + (a.difficulty === b.difficulty ? 0.3 : 0);
 }
-
-const isInSeason = ({ fromMonth, toMonth }: Season, month: number): boolean =>
-  (month - fromMonth + 12) % 12 <= (toMonth - fromMonth + 12) % 12;
 
 const byRoadTypes: Judge = ({ roadTypes }, { profile }) =>
   profile.roadPrefs

@@ -5,13 +5,19 @@ import { inject } from 'vitest';
 import { toPbf } from '../../../../packages/map-import/src/osm/testing/toPbf';
 
 /** An extract of one road that runs east along `lat`, with a node every tenth of a degree. Ids follow the place. */
-export function roadExtract(lat: number, fromLng: number, toLng: number, name = 'High Road'): Buffer {
+export function roadExtract(
+  lat: number,
+  fromLng: number,
+  toLng: number,
+  name = 'High Road',
+  tags: Record<string, string> = {},
+): Buffer {
   const tenths = Array.from(
     { length: Math.round((toLng - fromLng) * 10) + 1 },
     (_, step) => Math.round(fromLng * 10) + step,
   );
   const nodes = tenths.map((tenth) => ({ id: Math.round(lat * 1e5) + tenth, lat, lng: tenth / 10 }));
-  const way = { id: nodes[0].id, nodeIds: nodes.map(({ id }) => id), tags: { highway: 'secondary', name } };
+  const way = { id: nodes[0].id, nodeIds: nodes.map(({ id }) => id), tags: { highway: 'secondary', name, ...tags } };
   return toPbf({ nodes, ways: [way], relations: [] });
 }
 

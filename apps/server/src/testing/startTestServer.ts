@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import type { FastifyInstance } from 'fastify';
 import { afterAll, beforeAll } from 'vitest';
 import type { Db } from '../db/schema';
 import { type Installation, openInstallation } from '../installation';
@@ -21,6 +22,7 @@ export interface TestServer {
   /** A guest. A refused call throws the server's `Refusal`, and a reply that breaks the contract throws too. */
   client: TestClient;
   clientFor(token: string): TestClient;
+  app: FastifyInstance;
   db: Db;
   services: Services;
   installation: Installation;
@@ -41,6 +43,7 @@ export async function startTestServer({ maps, env }: TestServerOptions = {}): Pr
     url: server.url,
     client: createTestClient(server.url),
     clientFor: (token) => createTestClient(server.url, token),
+    app: server.app,
     db: installation.db,
     services: server.services,
     installation,

@@ -5,7 +5,7 @@ import { InstantSchema, typedLine, typedText, UuidSchema } from '../api/text';
 import { InClubSchema } from '../clubs/contract';
 import { LatLngSchema } from '../geo/latLng';
 import { AuthorSchema } from '../profile/profile';
-import { RouteIdSchema } from '../routes/route';
+import { RouteIdSchema, SeasonSchema } from '../routes/route';
 import { DirectionsSchema, NoticeSchema } from '../routing/directions';
 import { DepartAtSchema } from '../routing/options';
 
@@ -47,7 +47,14 @@ const DriveChangeSchema = v.object({ ...OfDriveSchema.entries, ...MeetingSchema.
 export type DriveChange = v.InferOutput<typeof DriveChangeSchema>;
 
 /** What closes the line at the meeting time. Null if it could not be checked. */
-const ClosuresSchema = v.nullable(v.object({ car: v.array(NoticeSchema), motorcycle: v.array(NoticeSchema) }));
+const ClosuresSchema = v.nullable(
+  v.object({
+    car: v.array(NoticeSchema),
+    motorcycle: v.array(NoticeSchema),
+    /** When a curated road is usually open, if the drive falls outside that. The map often lacks it. */
+    usualSeason: v.optional(SeasonSchema),
+  }),
+);
 export type Closures = v.InferOutput<typeof ClosuresSchema>;
 
 const AnswerSchema = v.picklist(RSVP_ANSWERS);

@@ -16,6 +16,9 @@ const Month = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(12));
 export const SeasonSchema = v.object({ fromMonth: Month, toMonth: Month });
 export type Season = v.InferOutput<typeof SeasonSchema>;
 
+export const isInSeason = ({ fromMonth, toMonth }: Season, month: number): boolean =>
+  (month - fromMonth + 12) % 12 <= (toMonth - fromMonth + 12) % 12;
+
 export const RouteSummarySchema = v.object({
   id: RouteIdSchema,
   name: v.string(),

@@ -3,8 +3,8 @@ import { io, type Socket } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
 /** An open socket, with the texts of the messages and the ids of the changed clubs that it has heard of. */
-export async function listen(url: string, token: string | undefined) {
-  const socket: Socket<ServerEvents> = io(url, { transports: ['websocket'], auth: { token }, reconnection: false });
+export async function listen(url: string, token: string | undefined, ca?: string) {
+  const socket: Socket<ServerEvents> = io(url, { transports: ['websocket'], auth: { token }, reconnection: false, ca });
   onTestFinished(() => void socket.close());
   const texts: string[] = [];
   const changes: string[] = [];
