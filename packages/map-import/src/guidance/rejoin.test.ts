@@ -111,6 +111,27 @@ test('N4: a driver who turns back at a barrier is led round it', () => {
   expect(round.steps.map(({ modifier }) => modifier)).not.toContain('uturn');
 });
 
+describe('a barrier on the road to a stop', () => {
+  const map = importDrawing(
+    `
+    A-1-B-3-4---C-2-D
+        |       |
+        E-------F`,
+    { cellM: 100, ways: all('AB', 'BC', 'CD', 'BEFC') },
+  );
+
+  test('the end beyond it is reached from the other side', () => {
+    const round = map.router.reroute({ ...asked(map, plan(map, '14'), 400, '3', WEST), blockedAtM: 400 });
+    expect(map.waysOf(round)).toEqual(['BC', 'BEFC', 'BC']);
+  });
+
+  test.each([400, 590])('a stop beyond it is kept, blocked at %i m', (blockedAtM) => {
+    const round = map.router.reroute({ ...asked(map, plan(map, '142'), 400, '3', WEST), blockedAtM });
+    expect(map.waysOf(round)).toEqual(['BC', 'BEFC', 'BC', 'CD']);
+    expect(stopsOf(round).slice(1)).toEqual(['4', '2']);
+  });
+});
+
 test('N10: at the crossing of a figure eight, the lobe is kept unless the driver skips it', () => {
   const map = importDrawing(
     `

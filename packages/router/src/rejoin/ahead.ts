@@ -38,6 +38,12 @@ function passingsM(graph: RoadGraph, laid: LaidLine, { segment, alongM }: RoadPo
   });
 }
 
+/** A stop that the driver did not get to lies beyond the barrier, however close it is. */
+function barrierAtM(blockedAtM: number, stops: readonly { atM: number }[], lengthM: number): number {
+  const beforeStopsM = stops.flatMap(({ atM }) => (atM > blockedAtM ? Math.max(blockedAtM, atM - JUST_AHEAD_M) : []));
+  return Math.min(blockedAtM + BARRIER_BEYOND_M, lengthM, ...beforeStopsM);
+}
+
 /** A line that goes on off our roads is met at the road nearest to where it does. */
 function withRoadFirst({ graph, index }: Searcher, { vehicle }: Trip, rest: LaidLine): LaidLine {
   const [{ piece, fromM }] = rest;
@@ -61,7 +67,7 @@ export function* lineAhead(
   // A stop that is still wanted is gone back for.
   const fromM =
     goal === 'toStart' ? 0 : Math.min(request.alongM, line.lengthM, ...stops.map(({ atM }) => atM - JUST_AHEAD_M));
-  const barrierM = blockedAtM === undefined ? undefined : Math.min(blockedAtM + BARRIER_BEYOND_M, line.lengthM);
+  const barrierM = blockedAtM === undefined ? undefined : barrierAtM(blockedAtM, stops, line.lengthM);
   const waypoints = between.filter(({ atM, shaping }) => !shaping || atM > fromM);
 
   const cutsM = [fromM, barrierM, skippedStopAtM, ...waypoints.map(({ atM }) => atM)].filter(

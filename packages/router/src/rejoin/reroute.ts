@@ -1,7 +1,7 @@
 import { Refusal } from '@scenic/core/api/errors';
 import { distanceM, turnDeg } from '@scenic/core/geo/measure';
 import type { Reroute, RerouteRequest } from '@scenic/core/routing/requests';
-import { type Course, isRoad, type RoadPiece } from '../describe/course';
+import { type Course, isRoad } from '../describe/course';
 import { describeInSlices } from '../describe/describe';
 import { isBackward, reverseOf, segmentOf } from '../graph/edges';
 import { Trip } from '../rules/trip';
@@ -45,11 +45,16 @@ function piecesWithin({ pieces }: Course, distanceM: number): number {
 }
 
 /** Keeps the search off a road that the driver found blocked, also where they still stand on it. */
-function aroundBarrier({ departures }: Driver, barrier: RoadPiece | undefined): Pick<Query, 'from' | 'extraCost'> {
+function aroundBarrier({ departures }: Driver, { course, barrier, near }: Ahead): Pick<Query, 'from' | 'extraCost'> {
   if (!barrier) return { from: departures };
+  // A stop or the end on the same road, beyond the barrier, is reached from the other side.
+  const leadsToStop = [...stopBoundaries(course), course.pieces.length].some(
+    (stop) => stop >= near && course.pieces.slice(near, stop).every(({ edge }) => edge === barrier.edge),
+  );
+  const shut = leadsToStop ? [barrier.edge] : [barrier.edge, reverseOf(barrier.edge)];
   return {
     from: departures.filter(({ edge, atM }) => edge !== barrier.edge || atM > barrier.endM),
-    extraCost: (edge) => (segmentOf(edge) === segmentOf(barrier.edge) ? Infinity : 0),
+    extraCost: (edge) => (shut.includes(edge) ? Infinity : 0),
   };
 }
 
@@ -70,11 +75,11 @@ function* meet(
 }
 
 /** Without turning round, and without driving what lies between the place where the driver left and `near`. */
-function onwardOnly(driver: Driver, { course, barrier }: Ahead, near: number): Pick<Query, 'from' | 'extraCost'> {
-  const { from, extraCost } = aroundBarrier(driver, barrier);
-  const ahead = driver.departures[0].edge;
-  const behind = new Set(course.pieces.slice(0, near).map(({ edge }) => edge)).add(reverseOf(ahead));
-  for (const { edge } of course.pieces.slice(near, near + 1)) behind.delete(edge);
+function onwardOnly(driver: Driver, ahead: Ahead, near: number): Pick<Query, 'from' | 'extraCost'> {
+  const { from, extraCost } = aroundBarrier(driver, ahead);
+  const { pieces } = ahead.course;
+  const behind = new Set(pieces.slice(0, near).map(({ edge }) => edge)).add(reverseOf(driver.departures[0].edge));
+  for (const { edge } of pieces.slice(near, near + 1)) behind.delete(edge);
   return {
     from: from.filter(({ cost }) => !cost),
     extraCost: (edge, before) =>
@@ -90,7 +95,7 @@ function* rejoinLine(
 ): Sliced<Rejoined | undefined> {
   const { course, barrier, near } = ahead;
   const { trip, pieces } = course;
-  const rules = aroundBarrier(driver, barrier);
+  const rules = aroundBarrier(driver, ahead);
   if (request.goal === 'toStart') {
     const to = meetingAnchors(trip, pieces, { near: 0, far: 1, skipShare: 0 }).filter(
       ({ piecesBefore }) => piecesBefore === 0,
@@ -133,12 +138,13 @@ function* rejoinLine(
 }
 
 /** Keeps only the stops. What is skipped is the line that the new way does not share. */
-function* goFastest(searcher: Searcher, driver: Driver, { course, barrier }: Ahead): Sliced<Rejoined | undefined> {
+function* goFastest(searcher: Searcher, driver: Driver, ahead: Ahead): Sliced<Rejoined | undefined> {
+  const { course } = ahead;
   const { trip, pieces, waypoints } = course;
   const stops = waypoints.slice(1, -1).filter(({ waypoint }) => !waypoint.shaping);
   const via = stops.map(({ waypoint }) => ({ waypoint, point: snapOrRefuse(searcher, waypoint, trip) }));
   const to = bothWays(trip.graph, snapOrRefuse(searcher, waypoints[waypoints.length - 1].waypoint, trip));
-  const way = yield* findWay(searcher, { ...aroundBarrier(driver, barrier), trip, via, to });
+  const way = yield* findWay(searcher, { ...aroundBarrier(driver, ahead), trip, via, to });
   if (!way) return undefined;
   const driven = new Set(way.legs.flatMap(({ edges }) => edges));
   const skippedM = pieces.reduce((sumM, piece) => sumM + (driven.has(piece.edge) ? 0 : pieceLengthM(piece)), 0);
@@ -184,5 +190,6 @@ export function* reroute(searcher: Searcher, request: RerouteRequest): Sliced<Re
     });
     return { ...directions, skippedM: Math.round(rejoined.skippedM) };
   }
-  throw new Refusal('NO_ROUTE', 'No open road leads from this position back to the route.');
+  const sought = request.blockedAtM === undefined ? 'back to the route' : 'round the blocked road';
+  throw new Refusal('NO_ROUTE', `No open road leads from this position ${sought}.`);
 }
