@@ -19,7 +19,7 @@ import { Segmented } from '../ui/Segmented';
 import { Select } from '../ui/Select';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { CURRENCIES } from './deviceSettings';
+import { currencyChoices } from './deviceSettings';
 import { fuelFormSchema, withFuelType } from './fuelForm';
 import { updateSettings, useSettings } from './settingsStore';
 
@@ -43,7 +43,7 @@ export function FuelFields(): ReactNode {
       <FuelFigures key={`${unit} ${settings.language}`} unit={unit} />
       <Select
         label={t('settings.currency')}
-        options={CURRENCIES.map((value) => ({ value, label: value }))}
+        options={currencyChoices(settings.currency).map((value) => ({ value, label: value }))}
         value={settings.currency}
         onChange={(currency) => updateSettings({ currency })}
       />
