@@ -9,6 +9,9 @@ export async function pickFile(): Promise<PickedFile | null> {
   return file ? { name: file.name, size: file.size, read: () => file.arrayBuffer() } : null;
 }
 
+/** No other app can hand a file to a web page. */
+export function onFileOpened(_listener: (file: PickedFile) => void): void {}
+
 function save(name: string, content: Blob): void {
   const href = URL.createObjectURL(content);
   Object.assign(document.createElement('a'), { href, download: name }).click();

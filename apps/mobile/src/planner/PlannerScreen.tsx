@@ -18,6 +18,7 @@ import { SheetScroll } from '../ui/SheetScroll';
 import { useFileImport, useImportedFile } from './importedFile';
 import { ImportedHeading, MatchReport } from './ImportedView';
 import { ImportStatus } from './ImportStatus';
+import { useOpenedFile } from './openedFile';
 import type { Plan } from './plan';
 import { PlanEditor } from './PlanEditor';
 import { PlannerMap } from './PlannerMap';
@@ -36,6 +37,7 @@ export function PlannerScreen(): ReactNode {
   const planName = usePlanName(plan);
   const imported = useImportedFile((file) => file.route);
   const fileImport = useFileImport();
+  useOpenedFile(fileImport.mutate);
   const cursor = useCursor();
   const canUndo = useCanUndo();
   // A tap belongs to the plan that it was made on: after any edit, its question is out of date.

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { restoreSession } from '../account/session';
 import { followClubs } from '../chat/socket';
@@ -11,11 +12,14 @@ import { i18n } from '../i18n/i18n';
 import { pollNotifications } from '../notifications/polling';
 import { startOutbox } from '../outbox/appOutbox';
 import { catchUpOffline, keepOffline } from '../offline/keepOffline';
+import { followOpenedFiles } from '../planner/openedFile';
 import { keptStoresLoaded, onKeepFailed } from '../storage/keptStore';
 import { loadFonts } from '../theme/fonts';
 import { toast } from '../ui/toast';
 import { Providers } from './Providers';
 import { RootNavigator } from './RootNavigator';
+
+void SplashScreen.preventAutoHideAsync();
 
 async function startServices(): Promise<void> {
   await keptStoresLoaded();
@@ -24,6 +28,7 @@ async function startServices(): Promise<void> {
   await restoreSession();
   catchUpOffline();
   followFlags();
+  followOpenedFiles();
   pollNotifications();
   followClubs();
   keepRemindersInStep();
@@ -40,6 +45,10 @@ export function App(): ReactNode {
     void Promise.allSettled([loadFonts(), startServices()]).then(() => setReady(true));
     return onKeepFailed(() => toast(i18n.t('common.keepFailed')));
   }, []);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
   if (!isReady) return null;
   return (
