@@ -15,8 +15,9 @@ import { Button } from '../ui/Button';
 import { Figures } from '../ui/Figures';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { checkOnDevice } from '../offline/drive/downloadedRoads';
 import { toast } from '../ui/toast';
-import type { DrivePlan } from './drivePlan';
+import { onDetour, stillToDrive } from './stillToDrive';
 import type { DriveRequest } from './useStartDrive';
 
 /** A driver with the engine running waits no longer than this. */
@@ -24,22 +25,23 @@ const CHECK_TIMEOUT_MS = 5000;
 
 type Hindrance = { problem: LocationProblem } | { check: LineCheck };
 
-async function checkClosures({ directions, options }: DrivePlan): Promise<LineCheck | undefined> {
-  const { polyline, waypoints, gaps } = directions;
+async function checkClosures(request: DriveRequest): Promise<LineCheck | undefined> {
+  const { polyline, waypoints, gaps } = stillToDrive(request);
+  const line = { ...request.plan.options, polyline, waypoints, gaps };
   try {
     const signal = AbortSignal.timeout(CHECK_TIMEOUT_MS);
-    return await api.routing.check({ ...options, polyline, waypoints, gaps }, { signal });
+    return await api.routing.check(line, { signal });
   } catch {
-    toast(i18n.t('drive.closures.unchecked'));
-    return undefined;
+    const check = await checkOnDevice(line).catch(() => undefined);
+    if (!check) toast(i18n.t('drive.closures.unchecked'));
+    return check;
   }
 }
 
-async function hindranceTo({ plan, resumes }: DriveRequest, mayAsk: boolean): Promise<Hindrance | undefined> {
+async function hindranceTo(request: DriveRequest, mayAsk: boolean): Promise<Hindrance | undefined> {
   const access = await (mayAsk ? gps.requestAccess() : gps.access());
   if (access !== 'granted') return { problem: access === 'notAsked' ? 'denied' : access };
-  // A detour is a new line from the start, which would lose the place of a drive that is under way.
-  const check = resumes ? undefined : await checkClosures(plan);
+  const check = await checkClosures(request);
   return check?.closures.length ? { check } : undefined;
 }
 
@@ -100,7 +102,7 @@ export function PreDrive({ request, onReady }: PreDriveProps): ReactNode {
           large
           kind="primary"
           label={t('drive.closures.takeDetour')}
-          onPress={() => onReady({ ...request, plan: { ...plan, directions: detour } })}
+          onPress={() => onReady(onDetour(request, detour))}
         />
       )}
       <Button large label={t('drive.closures.keep')} onPress={() => onReady(request)} />
@@ -117,7 +119,7 @@ export function PreDrive({ request, onReady }: PreDriveProps): ReactNode {
       {detour ? (
         <Figures
           figures={[
-            { label: t('drive.closures.planned'), ...plan.directions },
+            { label: t('drive.closures.planned'), ...stillToDrive(request) },
             { label: t('drive.closures.detour'), ...detour },
           ].map(({ label, lengthKm, durationS }) => ({
             label,
