@@ -3,7 +3,7 @@ import * as v from 'valibot';
 /** A number in a query string. Clients pass a number; the server receives its text. */
 export const queryNumber = <Schema extends v.GenericSchema<number>>(schema: Schema) =>
   v.pipe(
-    v.union([v.number(), v.pipe(v.string(), v.trim(), v.nonEmpty())]),
+    v.union([v.number(), v.pipe(v.string(), v.trim(), v.nonEmpty('Expected a number'))]),
     v.transform((value): number => Number(value)),
     v.number('Expected a number'),
     schema,
