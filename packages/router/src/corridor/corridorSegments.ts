@@ -1,5 +1,6 @@
 import { type MeasuredLine, pointAt } from '@scenic/core/geo/line';
 import { RoadClass } from '../graph/attributes';
+import { segmentOf } from '../graph/edges';
 import type { RoadGraph } from '../graph/roadGraph';
 import { projectOntoRoad, type SegmentIndex } from '../search/segmentIndex';
 
@@ -12,6 +13,15 @@ function reachOf(roadClass: number): number {
   return roadClass <= RoadClass.livingStreet ? REACH_M.street : REACH_M.anyRoad;
 }
 
+/** Completes each junction, so that turns cost the same and roundabout exits are counted as on the whole map. */
+function addSideRoads({ edgeToNode, nodeFirstArm, armEdge }: RoadGraph, kept: Set<number>): void {
+  for (const segment of [...kept]) {
+    for (const node of edgeToNode.subarray(2 * segment, 2 * segment + 2)) {
+      for (let arm = nodeFirstArm[node]; arm < nodeFirstArm[node + 1]; arm++) kept.add(segmentOf(armEdge[arm]));
+    }
+  }
+}
+
 /** The segments around a line, in rising order. */
 export function corridorSegments(graph: RoadGraph, index: SegmentIndex, line: MeasuredLine): number[] {
   const kept = new Set<number>();
@@ -22,5 +32,6 @@ export function corridorSegments(graph: RoadGraph, index: SegmentIndex, line: Me
       if (projectOntoRoad(graph, segment, probe).offM <= reachOf(graph.segmentClass[segment])) kept.add(segment);
     }
   }
+  addSideRoads(graph, kept);
   return [...kept].sort((a, b) => a - b);
 }

@@ -1,8 +1,9 @@
 import { Refusal } from '@scenic/core/api/errors';
-import type { Reroute, RerouteRequest } from '@scenic/core/routing/requests';
+import type { LineCheck, PlannedLine, Reroute, RerouteRequest } from '@scenic/core/routing/requests';
 import { readGraph } from '../graph/graphFile';
 import { reroute } from '../rejoin/reroute';
 import type { Searcher, Sliced } from '../rejoin/searcher';
+import { checkLine } from '../rejoin/storedLine';
 import { NO_BOUND } from '../search/query';
 import { Search } from '../search/search';
 import { SegmentIndex } from '../search/segmentIndex';
@@ -10,9 +11,10 @@ import { SegmentIndex } from '../search/segmentIndex';
 /** A driver with no kept road this near is on one that was left out, and a route from elsewhere would mislead. */
 const ON_KEPT_ROAD_M = 150;
 
-/** Reroutes on the roads of one download. It runs one request at a time. */
+/** The roads of one download. They serve one request at a time. */
 export interface Corridor {
   reroute(request: RerouteRequest): Sliced<Reroute>;
+  check(request: PlannedLine): Sliced<LineCheck>;
 }
 
 export function openCorridor(file: ArrayBuffer): Corridor {
@@ -21,6 +23,7 @@ export function openCorridor(file: ArrayBuffer): Corridor {
   // The corridor is narrow, which bounds a search well enough.
   const searcher: Searcher = { graph, index, search: new Search(graph), boundFor: () => NO_BOUND };
   return {
+    check: (request) => checkLine(searcher, request),
     *reroute(request) {
       if (index.near(request.position, ON_KEPT_ROAD_M).length === 0) {
         throw new Refusal('OUTSIDE_MAP', 'This position lies outside the downloaded roads.');
