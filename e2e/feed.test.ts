@@ -61,6 +61,11 @@ describeInBrowser('the feed', () => {
     await see('Queued');
     await context.setOffline(false);
     await page.getByRole('button', { name: 'Delete comment' }).waitFor();
+
+    await tap('Delete post');
+    await tap('Delete');
+    await see('New post');
+    await post.waitFor({ state: 'detached' });
   });
 
   test('acceptance 11: deleting the account signs out, and takes its posts from the feed', async () => {

@@ -1,7 +1,6 @@
 import type { Comment, CommentTarget } from '@scenic/core/comments/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '../account/accountStore';
@@ -15,8 +14,7 @@ import { UnsentCard } from '../outbox/UnsentCard';
 import { makeStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { Button } from '../ui/Button';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { IconButton } from '../ui/IconButton';
+import { DeleteButton } from '../ui/DeleteButton';
 import { FailureNotice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -62,7 +60,6 @@ function CommentRow({ comment: { id, author, text, createdAt } }: { comment: Com
   const format = useFormat();
   const styles = useStyles();
   const isMine = useProfile()?.id === author.id;
-  const [isAsking, setAsking] = useState(false);
   const remove = useChange({
     send: () => api.comments.delete({ id }),
     outdates: [queries.comments.key(), queries.feed.list.key()],
@@ -79,27 +76,7 @@ function CommentRow({ comment: { id, author, text, createdAt } }: { comment: Com
         <Text selectable>{text}</Text>
       </View>
       <ReportMenu targetType="comment" targetId={id} author={author} />
-      {isMine && (
-        <IconButton
-          icon={Trash2}
-          color="inkSoft"
-          label={t('comments.delete.title')}
-          busy={remove.isPending}
-          onPress={() => setAsking(true)}
-        />
-      )}
-      {isAsking && (
-        <ConfirmDialog
-          title={t('comments.delete.title')}
-          text={t('comments.delete.text')}
-          action={t('common.delete')}
-          onCancel={() => setAsking(false)}
-          onConfirm={() => {
-            setAsking(false);
-            remove.mutate();
-          }}
-        />
-      )}
+      {isMine && <DeleteButton title={t('comments.delete.title')} text={t('comments.delete.text')} change={remove} />}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Post } from '@scenic/core/feed/contract';
 import Lock from 'lucide-react-native/icons/lock';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,9 +11,8 @@ import { useFormat } from '../i18n/i18n';
 import { ReportMenu } from '../moderation/ReportMenu';
 import { makeStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { DeleteButton } from '../ui/DeleteButton';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -25,7 +23,6 @@ export function PostHeading({ post, onDeleted }: { post: Post; onDeleted?: () =>
   const styles = useStyles();
   const navigation = useNavigation();
   const isMine = useProfile()?.id === author.id;
-  const [isAsking, setAsking] = useState(false);
   const [today] = useState(() => new Date().toDateString());
   const remove = useChange({
     send: () => api.feed.delete({ id }),
@@ -66,27 +63,7 @@ export function PostHeading({ post, onDeleted }: { post: Post; onDeleted?: () =>
         </View>
       </Touchable>
       <ReportMenu targetType="post" targetId={id} author={author} />
-      {isMine && (
-        <IconButton
-          icon={Trash2}
-          color="inkSoft"
-          label={t('feed.delete.title')}
-          busy={remove.isPending}
-          onPress={() => setAsking(true)}
-        />
-      )}
-      {isAsking && (
-        <ConfirmDialog
-          title={t('feed.delete.title')}
-          text={t('feed.delete.text')}
-          action={t('common.delete')}
-          onCancel={() => setAsking(false)}
-          onConfirm={() => {
-            setAsking(false);
-            remove.mutate();
-          }}
-        />
-      )}
+      {isMine && <DeleteButton title={t('feed.delete.title')} text={t('feed.delete.text')} change={remove} />}
     </View>
   );
 }
