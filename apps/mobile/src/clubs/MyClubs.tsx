@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Club } from '@scenic/core/clubs/contract';
 import { useQuery } from '@tanstack/react-query';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { queries } from '../api/client';
 import { STATUS_POLL_MS } from '../groupDrives/driveQueries';
 import { DriveRow } from '../groupDrives/DriveRow';
@@ -18,6 +15,7 @@ import { FailureNotice, Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { ListSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { ClubSheet } from './ClubSheet';
 import { JoinSheet } from './JoinSheet';
 import { Pane } from './Pane';
@@ -56,8 +54,8 @@ export function MyClubs(): ReactNode {
       )}
       {list()}
       <ButtonRow>
-        <Button fill icon={KeyRound} label={t('clubs.join.open')} onPress={() => setSheet('join')} />
-        <Button fill icon={Plus} label={t('clubs.create')} onPress={() => setSheet('create')} />
+        <Button fill label={t('clubs.join.open')} onPress={() => setSheet('join')} />
+        <Button fill label={t('clubs.create')} onPress={() => setSheet('create')} />
       </ButtonRow>
       {sheet === 'create' && <ClubSheet onClose={close} />}
       {sheet === 'join' && <JoinSheet onClose={close} />}
@@ -70,20 +68,21 @@ function ClubRow({ club: { id, name, memberCount, unreadCount } }: { club: Club 
   const styles = useStyles();
   const navigation = useNavigation();
   const hasUnread = unreadCount > 0;
+  const open = () => navigation.navigate('Club', { clubId: id, tab: hasUnread ? 'chat' : undefined });
   return (
     <ListRow
       opens={!hasUnread}
       icon={Users}
       title={name}
       subtitle={t('clubs.memberCount', { count: memberCount })}
-      onPress={() => navigation.navigate('Club', { clubId: id, tab: hasUnread ? 'chat' : undefined })}
+      onPress={open}
       trailing={
         hasUnread && (
-          <View style={styles.unread}>
+          <Touchable role="button" feedback="dim" hitSlop={space.md} onPress={open} style={styles.unread}>
             <Text variant="small" face="semibold" color="onAccent">
               {t('chat.unread', { count: unreadCount })}
             </Text>
-          </View>
+          </Touchable>
         )
       }
     />
@@ -96,6 +95,5 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: 2,
     borderRadius: radius.plate,
     backgroundColor: colors.accent,
-    pointerEvents: 'none',
   },
 }));

@@ -7,7 +7,7 @@ import { lineOf } from '../map/routeShapes';
 const LEAST_AHEAD_M = 300;
 const OFFERED = 3;
 
-export interface Halt extends RegroupPoint {
+interface Halt extends RegroupPoint {
   kind: 'stop' | 'pass' | 'viewpoint';
 }
 

@@ -36,7 +36,10 @@ jest.mock('expo-location', () => ({
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
-jest.mock('../api/client', () => ({ api: { routing: { check: jest.fn() } } }));
+jest.mock('../api/client', () => ({
+  ...jest.requireActual<object>('../api/client'),
+  api: { routing: { check: jest.fn() } },
+}));
 jest.mock('../map/MapView', () => ({ MapView: (props: never) => mockMap(props) }));
 jest.mock('../ui/Text', () => {
   const { Text } = jest.requireActual<typeof import('../ui/Text')>('../ui/Text');

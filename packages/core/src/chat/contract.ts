@@ -9,7 +9,7 @@ import { AuthorSchema } from '../profile/profile';
 export const MESSAGE_LENGTH = { min: 1, max: 1000 } as const;
 export const MessageTextSchema = typedText(MESSAGE_LENGTH);
 
-export const MessageSchema = v.object({
+const MessageSchema = v.object({
   id: UuidSchema,
   clubId: UuidSchema,
   /** Counts up within the club. A jump tells a client to fetch the history again. */

@@ -18,7 +18,7 @@ export type ClubFields = v.InferOutput<typeof ClubFieldsSchema>;
 
 const InviteSchema = v.object({ inviteCode: v.pipe(v.string(), v.maxLength(500), v.transform(readInviteCode)) });
 
-export const ClubSchema = v.object({
+const ClubSchema = v.object({
   id: UuidSchema,
   name: v.string(),
   description: v.string(),
@@ -30,7 +30,7 @@ export const ClubSchema = v.object({
 });
 export type Club = v.InferOutput<typeof ClubSchema>;
 
-export const ClubMemberSchema = v.object({
+const ClubMemberSchema = v.object({
   ...AuthorSchema.entries,
   role: v.picklist(['owner', 'member']),
   joinedAt: InstantSchema,

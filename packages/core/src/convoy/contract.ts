@@ -10,7 +10,7 @@ export const REPORT_EVERY_MS = 10_000;
 
 const Amount = v.pipe(v.number(), v.finite(), v.minValue(0));
 
-export const CarPositionSchema = v.object({
+const CarPositionSchema = v.object({
   ...LatLngSchema.entries,
   /** Along the drive's frozen line. Null while the car is off it. */
   alongM: v.nullable(Amount),
@@ -20,7 +20,7 @@ export const CarPositionSchema = v.object({
 });
 export type CarPosition = v.InferOutput<typeof CarPositionSchema>;
 
-export const CarSchema = v.object({
+const CarSchema = v.object({
   ...AuthorSchema.entries,
   ...CarPositionSchema.entries,
   role: ConvoyRoleSchema,
@@ -29,14 +29,14 @@ export const CarSchema = v.object({
 });
 export type Car = v.InferOutput<typeof CarSchema>;
 
-export const RegroupPointSchema = v.object({
+const RegroupPointSchema = v.object({
   ...LatLngSchema.entries,
   alongM: Amount,
   name: v.optional(typedLine({ min: 0, max: 300 })),
 });
 export type RegroupPoint = v.InferOutput<typeof RegroupPointSchema>;
 
-export const ConvoySchema = v.object({
+const ConvoySchema = v.object({
   isLive: v.boolean(),
   /** The others who share their position. */
   cars: v.array(CarSchema),

@@ -14,7 +14,7 @@ const STOPPED_AFTER_S = 90;
 const AGE_S = { projected: 25, stale: 45, lost: 240 };
 const AT_HALT_WITHIN_M = 300;
 
-export type Trouble = 'stopped' | 'behind' | 'offRoute' | 'lost';
+type Trouble = 'stopped' | 'behind' | 'offRoute' | 'lost';
 
 export interface PlacedCar extends Car {
   /** To the car in front. Null for the first, and off the line. */
@@ -23,7 +23,7 @@ export interface PlacedCar extends Car {
   trouble: Trouble | null;
 }
 
-export interface ConvoyScene {
+interface ConvoyScene {
   cars: readonly Car[];
   lengthM: number;
   regroup: RegroupPoint | null;

@@ -18,7 +18,7 @@ export const CONVOY_ROLES = ['lead', 'tail'] as const;
 export type RsvpAnswer = (typeof RSVP_ANSWERS)[number];
 export type ConvoyRole = (typeof CONVOY_ROLES)[number];
 
-export const MeetingPlaceSchema = v.object({ ...LatLngSchema.entries, name: typedLine({ min: 0, max: 300 }) });
+const MeetingPlaceSchema = v.object({ ...LatLngSchema.entries, name: typedLine({ min: 0, max: 300 }) });
 export type MeetingPlace = v.InferOutput<typeof MeetingPlaceSchema>;
 
 export const DriveWordsSchema = v.object({
@@ -60,7 +60,7 @@ export type Closures = v.InferOutput<typeof ClosuresSchema>;
 const AnswerSchema = v.picklist(RSVP_ANSWERS);
 export const ConvoyRoleSchema = v.nullable(v.picklist(CONVOY_ROLES));
 
-export const GroupDriveSummarySchema = v.object({
+const GroupDriveSummarySchema = v.object({
   id: UuidSchema,
   clubId: UuidSchema,
   title: v.string(),
@@ -75,10 +75,10 @@ export const GroupDriveSummarySchema = v.object({
 });
 export type GroupDriveSummary = v.InferOutput<typeof GroupDriveSummarySchema>;
 
-export const AttendeeSchema = v.object({ ...AuthorSchema.entries, answer: AnswerSchema, role: ConvoyRoleSchema });
+const AttendeeSchema = v.object({ ...AuthorSchema.entries, answer: AnswerSchema, role: ConvoyRoleSchema });
 export type Attendee = v.InferOutput<typeof AttendeeSchema>;
 
-export const GroupDriveSchema = v.object({
+const GroupDriveSchema = v.object({
   ...GroupDriveSummarySchema.entries,
   note: v.string(),
   /** Null once their account is deleted. */
