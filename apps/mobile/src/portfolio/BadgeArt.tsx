@@ -27,7 +27,7 @@ const BADGES: Record<BadgeId, [plaque: keyof typeof PLAQUES, drawing: string]> =
   regular: ['drives', 'M22 22v20M28.5 22v20M35.5 22v20M42 22v20M17 38l30-12'],
   longWeekend: ['drives', `${SUN}M22 40h20M27 45h10`],
   fullWeek: ['drives', 'M20 22h24v22H20ZM20 28h24M26 18v6M38 18v6M27 36l4 4 6-7'],
-  dayTripper: ['distance', 'M23 44V26a9 9 0 0 1 18 0v18M19 44h26M23 28h18M28 35h8'],
+  dayTripper: ['distance', 'M19 38v-8l4-9h18l4 9v8ZM19 30h26M23 38v4M41 38v4M24 34h2M38 34h2'],
   tourer: ['distance', 'M18 21l9-3 10 3 9-3v23l-9 3-10-3-9 3ZM27 18v23M37 21v23'],
   grandTourer: ['distance', 'M32 17a14 14 0 1 0 .01 0M18 31h28M32 17q-12 14 0 28q12-14 0-28'],
   firstPass: ['heights', 'M15 42l10-18 7 11 7-11 10 18ZM32 35V19l5 2-5 2'],

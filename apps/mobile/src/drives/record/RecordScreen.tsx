@@ -85,14 +85,12 @@ export function RecordScreen(): ReactNode {
     >
       <SheetScroll>
         {problem && <LocationNotice problem={problem} onRetry={begin} />}
-        {isOpen && (
-          <Figures
-            figures={[
-              { label: t('drive.summary.distance'), value: format.distance(measureLine(points).lengthM) },
-              { label: t('common.figure.duration'), value: format.duration(drivingTimeS(points)) },
-            ]}
-          />
-        )}
+        <Figures
+          figures={[
+            { label: t('drive.summary.distance'), value: format.distance(measureLine(points).lengthM) },
+            { label: t('common.figure.duration'), value: format.duration(drivingTimeS(points)) },
+          ]}
+        />
         <Text color="inkSoft">{t('drives.record.hint')}</Text>
       </SheetScroll>
     </MapSheetLayout>

@@ -67,7 +67,6 @@ function onFixes(fixes: Fix[]): void {
 export async function loadRecording(): Promise<void> {
   const { recording } = useRecording.getState();
   if (!recording || useLiveTrack.getState().isTracking) return;
-  await lastWrite;
   [settled, recent] = [pointsOf(await loggedFixes(recording.id)), []];
   useLiveTrack.setState({ points: settled });
 }
@@ -88,9 +87,10 @@ export async function startRecording(): Promise<void> {
   }
 }
 
-export function pauseRecording(): Promise<void> {
+export async function pauseRecording(): Promise<void> {
+  await stopListening(onFixes);
+  await lastWrite;
   useLiveTrack.setState({ isTracking: false, lastFix: undefined });
-  return stopListening(onFixes);
 }
 
 /** Gives the drive's id, or nothing if it was too short to keep. */
@@ -98,7 +98,6 @@ export async function finishRecording(): Promise<string | undefined> {
   const { recording } = useRecording.getState();
   if (!recording) return undefined;
   await pauseRecording();
-  await lastWrite;
   const fixes = await loggedFixes(recording.id);
   const points = pointsOf(fixes);
   const drive = {
