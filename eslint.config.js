@@ -41,6 +41,60 @@ const importDirections = Object.entries(WORKSPACES).map(([folder, { uses, runsOn
   },
 }));
 
+const lacking = (what) => ({ ...what, message: 'Phones lack this. See docs/phone.md.' });
+const membersOf = (object, properties) => properties.map((property) => lacking({ object, property }));
+
+/** Node and browsers have all of these, so neither the types nor a test would notice. */
+const withinHermes = {
+  files: Object.keys(WORKSPACES)
+    .filter((folder) => WORKSPACES[folder].runsOnPhone)
+    .map((folder) => `${folder}/src/**/*.{ts,tsx}`),
+  ignores: [...TESTS, '**/*.web.{ts,tsx}', '**/web/**'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...[
+        'Atomics',
+        'Buffer',
+        'crypto',
+        'document',
+        'Iterator',
+        'localStorage',
+        'location',
+        'SharedArrayBuffer',
+        'WebAssembly',
+      ].map((name) => lacking({ name })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...['toSorted', 'throwIfAborted', 'formatRange', 'isSubsetOf', 'symmetricDifference'].map((property) =>
+        lacking({ property }),
+      ),
+      ...membersOf('Intl', [
+        'DisplayNames',
+        'DurationFormat',
+        'ListFormat',
+        'Locale',
+        'RelativeTimeFormat',
+        'Segmenter',
+        'supportedValuesOf',
+      ]),
+      ...membersOf('AbortSignal', ['abort']),
+      ...membersOf('Array', ['fromAsync']),
+      ...membersOf('Map', ['groupBy']),
+      ...membersOf('Object', ['groupBy']),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      lacking({
+        // Iterator helpers, as in `map.values().filter(…)`.
+        selector:
+          'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+      }),
+    ],
+  },
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', '.cache/', 'apps/mobile/{public,android,ios}/']),
   {
@@ -59,6 +113,7 @@ export default defineConfig(
     },
   },
   importDirections,
+  withinHermes,
   {
     files: ['apps/mobile/src/**/*.tsx'],
     ignores: TESTS,

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
@@ -44,9 +45,12 @@ afterAll(() => rm(project, { recursive: true, force: true }));
 /** Gradle merges the libraries' manifests into the app's, less what that one removes. */
 async function androidPermissions(): Promise<string[]> {
   const libraries = Object.keys(JSON.parse(await read('package.json')).dependencies);
-  const manifests = await Promise.all(
-    libraries.map((name) => read(`node_modules/${name}/android/src/main/AndroidManifest.xml`).catch(() => '')),
-  );
+  const files = libraries
+    .flatMap((name) =>
+      ['', 'New'].map((suffix) => fromRoot(`node_modules/${name}/android/src/main/AndroidManifest${suffix}.xml`)),
+    )
+    .filter(existsSync);
+  const manifests = await Promise.all(files.map(read));
   const tags = [manifest, ...manifests].join().match(/<uses-permission\s[^>]+>/g)!;
   const nameOf = (tag: string) => /name="[^"]*\.(\w+)"/.exec(tag)![1];
   const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
