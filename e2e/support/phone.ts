@@ -46,7 +46,10 @@ export async function newPhone(browser: Browser, url: string, options: PhoneOpti
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
     // Chromium also logs each refused request, and many tests cause one on purpose.
-    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+    if (
+      message.type() === 'error' &&
+      !/^Failed to load resource|^WebSocket connection to .* net::ERR_/.test(message.text())
+    )
       errors.push(message.text());
   });
 
