@@ -3,6 +3,7 @@ import { boundsOf } from '@scenic/core/geo/latLng';
 import {
   addProtocol,
   type GeoJSONSource,
+  getGlobalDispatcher,
   Map as WebMap,
   type MapMouseEvent,
   setWorkerUrl,
@@ -10,6 +11,7 @@ import {
 } from 'maplibre-gl';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reconnected } from '../../api/reconnection';
 import { webAppUrl } from '../../api/serverUrl';
 import { KEPT_PROTOCOL } from '../../offline/download/files/fileStore';
 import { loadKeptFile } from '../../offline/download/files/keptProtocol';
@@ -21,6 +23,9 @@ import { WebMarker } from './WebMarker';
 
 setWorkerUrl(`${webAppUrl}/maplibre-gl-worker.mjs`);
 addProtocol(KEPT_PROTOCOL, loadKeptFile);
+
+// The worker's script fails to load without a connection, and the map would stay blank once that is back.
+getGlobalDispatcher().on('error', () => void reconnected().then(() => getGlobalDispatcher().ensureWorkers()));
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
