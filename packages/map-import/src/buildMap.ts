@@ -6,6 +6,7 @@ import { BasemapBuilder } from './basemap/basemapBuilder';
 import { openOsmFile } from './osm/openOsmFile';
 import { readOsm } from './osm/readOsm';
 import { startPlacesImport } from './places/placesImport';
+import { startRegionsImport } from './places/regions';
 import { PLACES_FORMAT_VERSION } from './places/rows';
 import { createRoadsBuilder } from './roads/roadsBuilder';
 import { isTerrainFile, unpackTerrain } from './terrain/unpackTerrain';
@@ -33,11 +34,14 @@ export async function buildMap({ inputs, outDir, onProgress }: BuildOptions): Pr
   const roads = createRoadsBuilder();
   const basemap = new BasemapBuilder();
   const places = startPlacesImport(outDir);
-  readOsm(sources, [...roads.consumers, basemap, places.consumer], (share) => onProgress?.('Reading the map', share));
+  const regions = startRegionsImport(outDir);
+  const consumers = [...roads.consumers, basemap, places.consumer, regions.consumer];
+  readOsm(sources, consumers, (share) => onProgress?.('Reading the map', share));
 
   const graph = roads.build({ heightAt, onProgress: (share) => onProgress?.('Building the road graph', share) });
   await writeFile(path.join(outDir, GRAPH_FILE), graphFileChunks(graph));
   onProgress?.('Drawing the map');
   await writeFile(path.join(outDir, BASEMAP_FILE), basemap.finish(graph));
   places.finish(graph);
+  regions.finish();
 }

@@ -10,8 +10,10 @@ export class Multipolygons {
   private readonly nodeIdsByWay = new Map<number, readonly number[]>();
 
   offer(relation: OsmRelation, consumers: readonly OsmConsumer[]): void {
-    if (relation.tags.type !== 'multipolygon') return;
-    const takers = consumers.filter((consumer) => consumer.wantsArea?.(relation.tags));
+    const { tags } = relation;
+    if (tags.type !== 'multipolygon' && tags.type !== 'boundary') return;
+    const question = tags.type === 'boundary' ? 'wantsBoundary' : 'wantsArea';
+    const takers = consumers.filter((consumer) => consumer[question]?.(tags));
     if (takers.length === 0) return;
     const members = relation.members.filter(({ type, role }) => type === 'way' && isOutline(role));
     this.wanted.push({ relation: { ...relation, members }, takers });

@@ -75,6 +75,8 @@ export interface OsmConsumer {
   way?(way: OsmWay): void;
   /** Asked of closed ways and of multipolygons. */
   wantsArea?(tags: Tags): boolean;
+  /** Asked of boundary relations, which then come as areas. */
+  wantsBoundary?(tags: Tags): boolean;
   area?(area: OsmArea): void;
 }
 

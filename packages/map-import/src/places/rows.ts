@@ -3,7 +3,7 @@ import type { MapPerk, PlaceKind, Venue } from '@scenic/core/places/place';
 import type { Language } from '@scenic/core/profile/settings';
 
 /** Raise it when the rows, or the terms that the server indexes them by, change, so that stored maps are imported again. */
-export const PLACES_FORMAT_VERSION = 1;
+export const PLACES_FORMAT_VERSION = 2;
 
 /** Files of JSON lines in a build's folder. */
 export const PLACES_FILE = 'places.ndjson';
