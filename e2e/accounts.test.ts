@@ -81,7 +81,8 @@ describeInBrowser('accounts', () => {
     await phone.open('suggestions');
     await phone.tap(/^Or pick a country/);
     await phone.page.getByRole('radio', { name: 'Italy' }).click();
-    await phone.see(/Stelvio/);
+    // Open all year, so it is suggested in any month; a pass gives way in winter.
+    await phone.see(/Amalfi Coast/);
   });
 
   test('what a guest wrote is sent after signing in, and the route can be rated, tagged, saved and deleted', async () => {

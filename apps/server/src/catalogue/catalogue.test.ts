@@ -1,5 +1,7 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
+import { measureLine } from '@scenic/core/geo/line';
 import { moveToward } from '@scenic/core/geo/measure';
+import { encodePolyline } from '@scenic/core/geo/polyline';
 import { hasShared, sharedPath } from '@scenic/core/testing/needs';
 import { Pathfinder } from '@scenic/router';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -9,6 +11,8 @@ import { importRoads } from '../../../../packages/map-import/src/testing/importR
 import { regionsOf } from '../accounts/regions';
 import { givenFiles } from '../testing/roadFiles';
 import { readCatalogue } from './content';
+import { findEntry } from './neededRegions';
+import { withoutRepeats } from './repeats';
 import { resolveRoute } from './resolve';
 
 const catalogue = await readCatalogue();
@@ -20,6 +24,21 @@ test.each(catalogue)('$id lies in the countries and the region that it states', 
     expect(nearby.some((point) => countries.includes(iso1A2Code([point.lng, point.lat])!))).toBe(true);
   }
   expect(countries.flatMap(regionsOf).map(({ code }) => code)).toContain(region);
+});
+
+test.each(catalogue)('$id is as long as its anchors suggest', ({ anchors, lengthKm }) => {
+  const windingness = (lengthKm * 1000) / measureLine(anchors).lengthM;
+  expect(windingness).toBeGreaterThan(1);
+  // A climb that is all hairpins comes to a little over four.
+  expect(windingness).toBeLessThan(4.5);
+});
+
+test('the catalogue covers Europe, and no two routes share a rank', () => {
+  const countIn = (country: string) => catalogue.filter(({ countries }) => countries.includes(country)).length;
+  expect(catalogue.length).toBeGreaterThanOrEqual(80);
+  expect(['GB', 'DE', 'FR', 'IT', 'ES', 'PT', 'CH'].filter((country) => countIn(country) < 8)).toEqual([]);
+  expect(['AT', 'NO', 'RO', 'AD', 'LI'].filter((country) => countIn(country) === 0)).toEqual([]);
+  expect(new Set(catalogue.map(({ rank }) => rank)).size).toBe(catalogue.length);
 });
 
 test('a route file may have a byte-order mark, and a fault names the file and the field', async () => {
@@ -71,24 +90,61 @@ describe('resolving', () => {
   });
 });
 
-describe.runIf(hasShared())('on the map of Andorra', () => {
-  let finder: Pathfinder;
-  beforeAll(
-    () => void (finder = new Pathfinder(importRoads([openOsmFile(sharedPath('maps/andorra/andorra.osm.pbf'))]))),
-  );
+test('a found drive is dropped only if most of it repeats curated routes, whichever way they run', () => {
+  const drive = (...kms: number[]) => ({
+    directions: { polyline: encodePolyline(kms.map((km) => moveToward({ lat: 42, lng: 1 }, 45, km * 1000))) },
+  });
+  const kms = (from: number, to: number) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
+  const [repeat, onward] = [drive(...kms(2, 11)), drive(...kms(7, 20))];
+  expect(withoutRepeats([repeat, onward], [drive(...kms(0, 6).reverse()), drive(...kms(6, 10))])).toEqual([onward]);
+});
 
-  test.each(catalogue.filter(({ mapRegion }) => mapRegion === 'andorra'))(
-    '$id resolves, also from anchors 500 m off',
-    (route) => {
-      const exact = resolveRoute(finder, route);
-      expect(exact.status === 'resolved' && exact.directions.lengthKm).toBeCloseTo(route.lengthKm, 0);
-      for (const headingDeg of [0, 90, 180, 270]) {
-        const anchors = route.anchors.map((anchor, index) => moveToward(anchor, headingDeg + 90 * index, 500));
-        expect(resolveRoute(finder, { ...route, anchors })).toEqual({
-          status: 'resolved',
-          directions: expect.anything(),
-        });
-      }
-    },
-  );
+test.each(['stelvio-pass', 'Stilfser Joch', ' STELVIO '])('"%s" names a route', (given) => {
+  expect(findEntry(catalogue, given).id).toBe('stelvio-pass');
+});
+
+test('a name that fits several routes is refused with their ids', () => {
+  expect(() => findEntry(catalogue, 'corniche')).toThrow(/Similar: .*grande-corniche/);
+});
+
+const CHECKED_ROUTES = {
+  andorra: [
+    'arcalis',
+    'coll-d-ordino',
+    'collada-de-beixalis',
+    'la-comella',
+    'la-rabassa',
+    'port-d-envalira',
+    'port-de-cabus',
+  ],
+  liechtenstein: ['eschnerberg', 'gaflei', 'malbun'],
+  riviera: ['basse-corniche', 'grande-corniche', 'moyenne-corniche'],
+  rutland: ['oakham-to-greetham', 'rutland-water', 'welland-valley'],
+  'rhein-neckar': ['deutsche-weinstrasse', 'koenigstuhl', 'neckartal', 'odenwald-wilhelmsfeld', 'schriesheimer-tal'],
+  porto: ['foz-do-douro', 'marginal-do-douro', 'n222-pedorido'],
+};
+
+describe.runIf(hasShared()).each(Object.entries(CHECKED_ROUTES))('on the map of %s', (map, ids) => {
+  let finder: Pathfinder;
+  beforeAll(() => {
+    finder = new Pathfinder(importRoads([openOsmFile(sharedPath(`maps/${map}/${map}.osm.pbf`))]));
+  }, 120_000);
+
+  test('every other route waits for its own map', () => {
+    const touched = catalogue.filter((route) => resolveRoute(finder, route).status !== 'mapNotInstalled');
+    expect(touched.map(({ id }) => id)).toEqual(ids);
+  });
+
+  test.each(ids)('%s resolves, also from anchors 500 m off', (id) => {
+    const route = findEntry(catalogue, id);
+    const exact = resolveRoute(finder, route);
+    expect(exact.status === 'resolved' && exact.directions.lengthKm).toBeCloseTo(route.lengthKm, 0);
+    for (const headingDeg of [0, 90, 180, 270]) {
+      const anchors = route.anchors.map((anchor, index) => moveToward(anchor, headingDeg + 90 * index, 500));
+      expect(resolveRoute(finder, { ...route, anchors })).toEqual({
+        status: 'resolved',
+        directions: expect.anything(),
+      });
+    }
+  });
 });

@@ -1,8 +1,9 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import type { Bounds } from '@scenic/core/geo/latLng';
-import { buildMap } from '@scenic/map-import';
+import { buildMap, openRegions } from '@scenic/map-import';
 import { createRouter, Pathfinder, readGraph } from '@scenic/router';
 import type { CatalogueEntry } from '../catalogue/content';
+import { withoutRepeats } from '../catalogue/repeats';
 import { resolveRoute } from '../catalogue/resolve';
 import { curatedRow, foundRow } from '../catalogue/rows';
 import { asRefused, type Outcome } from '../outcome';
@@ -32,8 +33,13 @@ async function run({ folder, inputs, catalogue }: ImportJob): Promise<ImportResu
   progress('Finding the best drives');
   const graph = readGraph(await loadGraphBuffer(folder));
   const finder = new Pathfinder(graph);
-  const curated = catalogue.map((entry) => curatedRow(entry, resolveRoute(finder, entry)));
-  const found = createRouter(graph).foundDrives().map(foundRow);
+  const resolutions = catalogue.map((entry) => resolveRoute(finder, entry));
+  const curated = catalogue.map((entry, index) => curatedRow(entry, resolutions[index]));
+  const resolved = resolutions.filter((resolution) => resolution.status === 'resolved');
+  const regionsAt = openRegions(folder);
+  const found = withoutRepeats(createRouter(graph).foundDrives(), resolved).map((drive, place) =>
+    foundRow(drive, place, regionsAt),
+  );
   return { bounds: graph.bounds, routes: [...curated, ...found] };
 }
 
