@@ -4,6 +4,7 @@ import type { MapAdditions } from '../maps/maps';
 import type { MapSource, SourceOrigin } from '../maps/mapSource';
 import { formatBytes } from '../progress';
 import { dataOption, type DataOptions, withInstallation } from './data';
+import type { RouteChoice } from './download';
 import { withProgress } from './progress';
 
 function describeOrigin(origin: SourceOrigin): string {
@@ -44,12 +45,18 @@ async function printMaps({ db }: Installation): Promise<void> {
   }
 }
 
-const add = (additions: MapAdditions, options: DataOptions) =>
+async function add(installation: Installation, additions: MapAdditions): Promise<void> {
+  const { addMaps } = await import('../maps/maps');
+  const isChanged = await withProgress((progress) => addMaps(installation, additions, progress));
+  if (!isChanged) console.error('The map is unchanged.');
+  await printMaps(installation);
+}
+
+const download = (named: string[], options: DataOptions & RouteChoice) =>
   withInstallation(options, async (installation) => {
-    const { addMaps } = await import('../maps/maps');
-    const isChanged = await withProgress((progress) => addMaps(installation, additions, progress));
-    if (!isChanged) console.error('The map is unchanged.');
-    await printMaps(installation);
+    const { chooseRegions } = await import('./download');
+    const regions = await chooseRegions(installation, named, options);
+    if (regions.length > 0) await add(installation, { regions });
   });
 
 const remove = (names: string[], options: DataOptions) =>
@@ -66,10 +73,15 @@ export function mapsCommand(): Command {
 
   subcommand('import', 'add map files to those that are installed')
     .argument('<path...>', 'an .osm.pbf, a roads .geojson, an .hgt (also .zip or .gz), or a folder of them')
-    .action((paths: string[], options: DataOptions) => add({ paths }, options));
+    .action((paths: string[], options: DataOptions) =>
+      withInstallation(options, (installation) => add(installation, { paths })),
+    );
   subcommand('download', 'add or update regions from Geofabrik, with the elevation tiles under them')
-    .argument('<region...>', 'an id such as andorra, wales or baden-wuerttemberg')
-    .action((regions: string[], options: DataOptions) => add({ regions }, options));
+    .argument('[region...]', 'an id such as andorra, wales or baden-wuerttemberg')
+    .option('--for <route...>', 'the regions that these curated routes need, by id or name')
+    .option('--catalogue', 'the regions that all curated routes need: tens of gigabytes')
+    .option('--yes', 'do not ask after showing the size')
+    .action(download);
   subcommand('list', 'show what is installed').action((options: DataOptions) => withInstallation(options, printMaps));
   subcommand('remove', 'take regions or elevation tiles out of the map')
     .argument('<name...>', 'as `maps list` shows it')

@@ -5,9 +5,11 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
+import { chooseRegions } from '../../cli/download';
 import { readSettings } from '../../settings';
 import { along, flatTile, givenFiles, roadExtract } from '../../testing/roadFiles';
+import { givenListedRoute } from '../../testing/routes';
 import { givenServer } from '../../testing/startTestServer';
 import { addMaps } from '../maps';
 import { downloadRegions } from './downloadRegions';
@@ -98,6 +100,29 @@ test('a region is downloaded across a cut, shown, verified and served; and then 
   expect(requests).toEqual([]);
   expect(await addMaps(server.installation, { regions: ['odenwald'] }, progress)).toBe(false);
   expect(requests).not.toContain(EXTRACT);
+});
+
+test('the regions that routes need are shown with their size, without those that are not needed', async () => {
+  const paths = { italy: 'italy', centro: 'italy/centro', switzerland: 'switzerland' };
+  const features = Object.entries(paths).map(([id, where]) => {
+    files[`/europe/${where}-latest.osm.pbf`] = Buffer.alloc(300_000);
+    return {
+      properties: { id, urls: { pbf: `https://download.geofabrik.de/europe/${where}-latest.osm.pbf` } },
+      geometry: { type: 'Polygon', coordinates: [box(8.1, 46.1, 9.2, 46.6)] },
+    };
+  });
+  files['/index-v1.json'] = JSON.stringify({ features });
+  const shown = vi.spyOn(console, 'error').mockImplementation(() => {});
+  const regionsFor = (...routes: string[]) => chooseRegions(server.installation, [], { for: routes, yes: true });
+
+  expect(await regionsFor('Stelvio', 'chiantigiana', 'furka-pass')).toEqual(['italy', 'switzerland']);
+  expect(shown.mock.lastCall![0]).toMatch(/italy +0\.3 MB[^]*0\.6 MB of roads, and up to 2 elevation tiles/);
+
+  await server.db.deleteFrom('routes').where('id', '=', 'furka-pass').execute();
+  await givenListedRoute(server.db, { id: 'furka-pass' });
+  expect(await regionsFor('furka-pass')).toEqual([]);
+  await expect(regionsFor('narnia')).rejects.toThrow('There is no curated route "narnia"');
+  shown.mockRestore();
 });
 
 test('a part from an earlier run is continued, but not once the file has changed', async () => {

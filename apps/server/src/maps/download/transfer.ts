@@ -30,6 +30,18 @@ export async function fetchText(url: string): Promise<string> {
   }
 }
 
+/** Undefined where the server does not say. */
+export async function fetchSize(url: string): Promise<number | undefined> {
+  try {
+    const headers = { 'accept-encoding': 'identity' };
+    const response = await fetch(url, { method: 'HEAD', headers, signal: AbortSignal.timeout(SILENCE_LIMIT_MS) });
+    checkStatus(url, response);
+    return Number(response.headers.get('content-length')) || undefined;
+  } catch (error) {
+    throw failed(url, error);
+  }
+}
+
 const sizeOf = async (file: string) => (await stat(file).catch(() => undefined))?.size ?? 0;
 
 /** Carries on where the part ends, unless the server says that the file has changed since, or cannot. */
