@@ -16,3 +16,13 @@ jest.mock('victory-native', () => ({ CartesianChart: () => null }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('react-native-compressor', () => ({ Image: { compress: async (uri: string) => uri } }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: async () => ({ granted: false }),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse() {},
+  setNotificationHandler() {},
+  addNotificationResponseReceivedListener() {},
+  async cancelScheduledNotificationAsync() {},
+  async cancelAllScheduledNotificationsAsync() {},
+  async dismissAllNotificationsAsync() {},
+}));
