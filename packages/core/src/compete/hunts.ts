@@ -21,7 +21,8 @@ export const PlaceClueSchema = v.object({
   direction: v.picklist(COMPASS),
   town: v.nullable(v.string()),
   road: v.nullable(v.string()),
-  initial: v.nullable(v.string()),
+  /** Its name as in a crossword: `R·· L···`. */
+  letters: v.nullable(v.string()),
 });
 export type PlaceClue = v.InferOutput<typeof PlaceClueSchema>;
 

@@ -72,7 +72,7 @@ async function nextCheckpoint(services: Services, from: LatLng, places: Stopping
     if (!(name || road) || !(await isEasyToReach(services, from, place))) continue;
     const clue: PlaceClue = {
       ...{ type: 'place', kind, town, road },
-      initial: /[\p{L}\p{N}]/u.exec(name)?.[0].toUpperCase() ?? null,
+      letters: name ? name.replace(/(?<=[\p{L}\p{N}])[\p{L}\p{N}]/gu, '·') : null,
       distanceM: Math.round(distanceM(from, place) / CLUE_STEP_M) * CLUE_STEP_M,
       direction: COMPASS[Math.round(bearingDeg(from, place) / 45) % COMPASS.length],
     };
