@@ -1,5 +1,8 @@
+import { decodePolyline } from '@scenic/core/geo/polyline';
 import { wordsOf } from '@scenic/core/places/words';
+import type { RegionsAt } from '@scenic/map-import';
 import type { FoundDrive } from '@scenic/router';
+import { regionsOf } from '../accounts/regions';
 import { anchorColumns, lineColumns, type NewRoute } from '../routes/lineColumns';
 import type { CatalogueEntry } from './content';
 import type { Resolution } from './resolve';
@@ -39,7 +42,14 @@ export function curatedRow(entry: CatalogueEntry, resolution: Resolution): NewRo
   };
 }
 
-export function foundRow({ id, name, directions }: FoundDrive, place: number): NewRoute {
+/** The region of the drive's middle, at the level that drivers pick their own from. */
+function regionOf({ polyline, countries }: FoundDrive['directions'], regionsAt: RegionsAt): string | null {
+  const points = decodePolyline(polyline);
+  const around = regionsAt(points[points.length >> 1]);
+  return countries.flatMap(regionsOf).find(({ code }) => around.includes(code))?.code ?? null;
+}
+
+export function foundRow({ id, name, directions }: FoundDrive, place: number, regionsAt: RegionsAt): NewRoute {
   const { countries, difficulty, roadTypes, steps, highlights } = directions;
   const along = [...steps.flatMap((step) => [step.name, step.ref]), ...highlights.map((highlight) => highlight.name)];
   return {
@@ -51,6 +61,7 @@ export function foundRow({ id, name, directions }: FoundDrive, place: number): N
     name,
     searchText: searchTextOf([name, ...along]),
     countries,
+    region: regionOf(directions, regionsAt),
     difficulty,
     roadTypes,
     ...lineColumns(directions),
