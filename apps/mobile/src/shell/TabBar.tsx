@@ -60,5 +60,5 @@ const useStyles = makeStyles((colors) => ({
   ribbon: { position: 'absolute', backgroundColor: colors.accent },
   barRibbon: { top: -1, width: 36, height: 3 },
   railRibbon: { right: -1, width: 3, height: 44 },
-  label: { fontSize: 13, lineHeight: 17 },
+  label: { fontSize: 12, lineHeight: 16, letterSpacing: -0.15 },
 }));
