@@ -34,6 +34,8 @@ export function replyWithFailure(log: Log, error: unknown, request: FastifyReque
   const refusal = asRefusal(error, request);
   if (!refusal) log.error({ err: error, method: request.method, route: request.routeOptions.url }, 'A request failed');
   const { code, message, data } = refusal ?? new Refusal('INTERNAL_SERVER_ERROR', 'Something went wrong on the server');
+  // Fastify would hang up, and a client that is still sending would get a broken pipe in place of the reason.
+  if (code === 'PAYLOAD_TOO_LARGE') reply.removeHeader('connection');
   if (data?.retryAfterS) reply.header('retry-after', data.retryAfterS);
   reply
     .code(ERROR_STATUS[code])
