@@ -4,7 +4,7 @@ import { readGraph } from '../graph/graphFile';
 import { reroute } from '../rejoin/reroute';
 import type { Searcher, Sliced } from '../rejoin/searcher';
 import { checkLine } from '../rejoin/storedLine';
-import { NO_BOUND } from '../search/query';
+import type { Bound, Query } from '../search/query';
 import { Search } from '../search/search';
 import { SegmentIndex } from '../search/segmentIndex';
 
@@ -17,11 +17,16 @@ export interface Corridor {
   check(request: PlannedLine): Sliced<LineCheck>;
 }
 
+/** The corridor is narrow, so a search needs no guidance but the cost that awaits it at any arrival. */
+function cheapestArrival({ to }: Query): Bound {
+  const least = to.reduce((least, { cost = 0 }) => Math.min(least, cost), Infinity);
+  return { costAt: () => least };
+}
+
 export function openCorridor(file: ArrayBuffer): Corridor {
   const graph = readGraph(file);
   const index = new SegmentIndex(graph);
-  // The corridor is narrow, which bounds a search well enough.
-  const searcher: Searcher = { graph, index, search: new Search(graph), boundFor: () => NO_BOUND };
+  const searcher: Searcher = { graph, index, search: new Search(graph), boundFor: cheapestArrival };
   return {
     check: (request) => checkLine(searcher, request),
     *reroute(request) {
