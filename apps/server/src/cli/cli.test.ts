@@ -66,6 +66,11 @@ describe.runIf(hasShared())('commands beside a running server', () => {
     expect(words.out).toMatch(/^Ordino – Canillo\n[\d.]+ km, \d+ min, \d+ m of ascent[^]*Kreisverkehr/);
   });
 
+  test('loop without a size gives one that the roads allow', async () => {
+    const { out, err } = await scenic('loop', 'Encamp', '--format', 'json');
+    expect(JSON.parse(out || '{}').loops?.length, err).toBeGreaterThan(0);
+  });
+
   test('loop writes GPX', async () => {
     const { out } = await scenic('loop', 'Ordino', '--km', '40', '--format', 'gpx');
     expect(out).toMatch(/^<\?xml[^]*Loop 1 from Ordino[^]*<trkpt/);

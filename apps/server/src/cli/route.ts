@@ -6,8 +6,6 @@ import { commaList, decimal } from './arguments';
 import { dataOption, type DataOptions, withInstallation } from './data';
 import type { LoopOptions, RouteOptions } from './routeActions';
 
-const DEFAULT_LOOP_KM = 50;
-
 function routingCommand(name: string): Command {
   return (
     new Command(name)
@@ -60,7 +58,7 @@ export function loopCommand(): Command {
     .description('plan up to three round trips, best first')
     .argument('<from>', 'a name, an address, or lat,lng')
     .addOption(
-      new Option('--km <length>', `about how long (default: ${DEFAULT_LOOP_KM})`)
+      new Option('--km <length>', 'about how long (default: 50, or less where the roads allow no more)')
         .argParser(decimal)
         .conflicts('minutes'),
     )
@@ -72,7 +70,6 @@ export function loopCommand(): Command {
       if (command.args.length > 1)
         command.error('error: a loop starts at one place. Put a name with spaces in quotes.');
       const { planLoops } = await import('./routeActions');
-      const sized = options.minutes === undefined ? { km: DEFAULT_LOOP_KM, ...options } : options;
-      console.log(await withInstallation(options, (installation) => planLoops(installation, from, sized)));
+      console.log(await withInstallation(options, (installation) => planLoops(installation, from, options)));
     });
 }

@@ -2,7 +2,7 @@ import { Refusal } from '@scenic/core/api/errors';
 import { describeIssue } from '@scenic/core/api/issues';
 import { toGeoJson, toGpx } from '@scenic/core/gpx/write';
 import type { Directions, Waypoint } from '@scenic/core/routing/directions';
-import { DirectionsRequestSchema, LoopsRequestSchema } from '@scenic/core/routing/requests';
+import { DirectionsRequestSchema, LOOP_LENGTH_KM, LoopsRequestSchema } from '@scenic/core/routing/requests';
 import { createRouter, readGraph, type Router } from '@scenic/router';
 import * as v from 'valibot';
 import type { Installation } from '../installation';
@@ -32,6 +32,8 @@ export interface LoopOptions extends SharedOptions {
   seed?: number;
   pick?: number;
 }
+
+const DEFAULT_LOOP_KM = 50;
 
 const OPTION_OF_FIELD: Record<string, string> = {
   roadPrefs: '--prefer',
@@ -106,13 +108,24 @@ export async function planRoute(installation: Installation, places: string[], op
   return written([[directions, waypoints.map(labelOf).join(' – ')]], options);
 }
 
+/** Whoever names no size wants a loop, also on an island or in a small country. */
+function longestLoops(loopsOf: (lengthKm: number) => Directions[], lengthKm = DEFAULT_LOOP_KM): Directions[] {
+  try {
+    return loopsOf(lengthKm);
+  } catch (error) {
+    const shorterKm = Math.round(lengthKm * 0.6);
+    if (!(error instanceof Refusal && error.code === 'NO_LOOP') || shorterKm < LOOP_LENGTH_KM.min) throw error;
+    return longestLoops(loopsOf, shorterKm);
+  }
+}
+
 export async function planLoops(installation: Installation, place: string, options: LoopOptions): Promise<string> {
-  const { km: lengthKm, minutes: durationMin, heading: headingDeg, seed, pick } = options;
+  const { km, minutes: durationMin, heading: headingDeg, seed, pick } = options;
   const { build, router } = await openMap(installation);
   const [start] = await findPlaces(installation, build, [place]);
-  const { loops } = router.loops(
-    checked(LoopsRequestSchema, options, { start, lengthKm, durationMin, headingDeg, seed }),
-  );
+  const loopsOf = (lengthKm?: number) =>
+    router.loops(checked(LoopsRequestSchema, options, { start, lengthKm, durationMin, headingDeg, seed })).loops;
+  const loops = km === undefined && durationMin === undefined ? longestLoops(loopsOf) : loopsOf(km);
   const drives = loops
     .map((loop, index): Titled => [loop, `Loop ${index + 1} from ${labelOf(start)}`])
     .filter((_, index) => pick === undefined || pick === index + 1);
