@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 import { iso1A2Code } from '@rapideditor/country-coder';
 import { Refusal } from '@scenic/core/api/errors';
 import type { DriveUpload } from '@scenic/core/drives/contract';
-import { hasDriven, samplesAlong } from '@scenic/core/drives/coverage';
+import { hasDriven } from '@scenic/core/drives/coverage';
 import { localDate } from '@scenic/core/drives/streak';
 import type { Track } from '@scenic/core/drives/track';
 import type { LatLng } from '@scenic/core/geo/latLng';
-import { type MeasuredLine, measureLine } from '@scenic/core/geo/line';
+import { measureLine } from '@scenic/core/geo/line';
 import { decodePolyline, encodePolyline } from '@scenic/core/geo/polyline';
 import { packRouteFile } from '@scenic/core/gpx/pack';
 import type { Directions } from '@scenic/core/routing/directions';
@@ -18,7 +18,7 @@ import { isVisibleTo } from '../routes/queries';
 import type { Services } from '../services';
 import type { DriveTables } from './tables';
 
-const COUNTRY_SAMPLES = { everyM: 500, atMost: 2000 };
+const MAX_COUNTRY_SAMPLES = 2000;
 
 export type SurveyedDrive = Omit<Selectable<DriveTables['drives']>, 'createdAt'>;
 
@@ -38,8 +38,10 @@ export async function ascentOfTrack(services: Services, userId: string, points: 
   }
 }
 
-function countriesAlong(line: MeasuredLine): string[] {
-  const samples = samplesAlong(line, Math.max(COUNTRY_SAMPLES.everyM, line.lengthM / COUNTRY_SAMPLES.atMost));
+/** From the fixes themselves, since nothing is known of what lies between two of them. */
+function countriesAt(points: LatLng[]): string[] {
+  const stride = Math.ceil(points.length / MAX_COUNTRY_SAMPLES);
+  const samples = points.filter((_, i) => i % stride === 0);
   return [...new Set(samples.flatMap(({ lat, lng }) => iso1A2Code([lng, lat]) ?? []))];
 }
 
@@ -73,7 +75,7 @@ export async function surveyDrive(db: Db, userId: string, upload: DriveUpload, t
     distanceKm: Math.round(track.distanceM) / 1000,
     ascentM: null,
     maxSpeedKmh: Math.round(mpsToKmh(track.topSpeedMps)),
-    countries: countriesAlong(line),
+    countries: countriesAt(track.points),
     trackPolyline,
     overviewPolyline: encodePolyline(thinned(line)),
     fingerprint: createHash('sha256').update(trackPolyline).digest('base64url'),

@@ -57,6 +57,11 @@ test('a receiver’s drift leaves the distance of a drive within 3%', () => {
   );
 });
 
+test('a ferry crossing with the recording paused adds no distance', () => {
+  const ashore = eightKm.map((fix) => ({ ...fix, lat: fix.lat + 2, atMs: fix.atMs + 8 * 3_600_000 }));
+  expect(judgeTrack([...eightKm, ...ashore]).distanceM).toBeCloseTo(16_000, -1);
+});
+
 test('a queue at walking pace keeps its length', () => {
   const crawl = fixesAlong([HOME, north(2000)], 0, 1).map((fix) => ({ ...fix, atMs: fix.atMs * 20 }));
   expect(judgeTrack(crawl).distanceM).toBeGreaterThan(1920);

@@ -1,6 +1,5 @@
 import { Refusal } from '../api/errors';
 import { type Fix, isReachable } from '../geo/fix';
-import { measureLine } from '../geo/line';
 import { distanceM } from '../geo/measure';
 import { withoutJitter } from './jitter';
 
@@ -10,6 +9,9 @@ const WORST_ACCURACY_M = 60;
 const GLITCH = { fixesInARow: 5, shareOfFixes: 0.1, correctionM: 1000 };
 /** Long enough that the noise of single fixes does not show as speed. */
 const SPEED_SPAN_MS = 10_000;
+
+/** Longer than any road tunnel. Such a step between two fixes was a ferry, a flight or a pause, and not a drive. */
+const MAX_UNSEEN_M = 30_000;
 
 /** What a list of timed fixes says about a drive. */
 export interface Track {
@@ -94,6 +96,11 @@ function refuseFlight(points: Fix[]): void {
   }
 }
 
+export function drivenDistanceM(points: readonly Fix[]): number {
+  const stepsM = points.slice(1).map((point, i) => distanceM(points[i], point));
+  return stepsM.reduce((sum, stepM) => sum + (stepM <= MAX_UNSEEN_M ? stepM : 0), 0);
+}
+
 /** Drops what a receiver gets wrong, and refuses what no vehicle could have driven. Needs at least one fix. */
 export function judgeTrack(fixes: readonly Fix[]): Track {
   const ordered = inTimeOrder(fixes);
@@ -103,7 +110,7 @@ export function judgeTrack(fixes: readonly Fix[]): Track {
   const points = withoutJitter(kept);
   return {
     points,
-    distanceM: measureLine(points).lengthM,
+    distanceM: drivenDistanceM(points),
     topSpeedMps: topSpeedMps(points),
     startMs: kept[0].atMs,
     endMs: kept[kept.length - 1].atMs,

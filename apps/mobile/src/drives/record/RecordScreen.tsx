@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { measureLine } from '@scenic/core/geo/line';
+import { drivenDistanceM } from '@scenic/core/drives/track';
 import { useMutation } from '@tanstack/react-query';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { type ReactNode, useEffect, useMemo } from 'react';
@@ -87,7 +87,7 @@ export function RecordScreen(): ReactNode {
         {problem && <LocationNotice problem={problem} onRetry={begin} />}
         <Figures
           figures={[
-            { label: t('drive.summary.distance'), value: format.distance(measureLine(points).lengthM) },
+            { label: t('drive.summary.distance'), value: format.distance(drivenDistanceM(points)) },
             { label: t('common.figure.duration'), value: format.duration(drivingTimeS(points)) },
           ]}
         />

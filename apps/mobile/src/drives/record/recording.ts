@@ -1,7 +1,6 @@
 import { isCompleted } from '@scenic/core/drives/completion';
-import { judgeTrack } from '@scenic/core/drives/track';
+import { drivenDistanceM, judgeTrack } from '@scenic/core/drives/track';
 import type { Fix } from '@scenic/core/geo/fix';
-import { measureLine } from '@scenic/core/geo/line';
 import { randomUUID } from 'expo-crypto';
 import { getTimeZone } from 'react-native-localize';
 import * as v from 'valibot';
@@ -104,7 +103,7 @@ export async function finishRecording(): Promise<string | undefined> {
     ...recording,
     name: '',
     hasArrived: false,
-    drivenM: measureLine(points.length > 0 ? points : fixes).lengthM,
+    drivenM: drivenDistanceM(points.length > 0 ? points : fixes),
   };
   const isKept = isCompleted(drive);
   await (isKept ? queueDrive({ ...drive, endedAtMs: fixes[fixes.length - 1].atMs }) : forgetFixes(drive.id));
