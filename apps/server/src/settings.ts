@@ -37,6 +37,17 @@ const EnvironmentSchema = v.object({
   SCENIC_S3_ENDPOINT: v.optional(address('https', 'http')),
   SCENIC_UNDERLAY_URL: v.optional(address('https', 'http')),
   SCENIC_CRASH_URL: v.optional(address('https', 'http')),
+  SCENIC_IOS_APP_ID: v.optional(v.pipe(v.string(), v.regex(/^\w{10}\.[\w.-]+$/, 'Expected TEAM_ID.BUNDLE_ID'))),
+  SCENIC_ANDROID_APP: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(
+        /^[\w.]+([\s,]+([\dA-F]{2}:){31}[\dA-F]{2})+$/,
+        'Expected a package name, then SHA-256 fingerprints in capitals',
+      ),
+      v.transform((text) => text.split(/[\s,]+/)),
+    ),
+  ),
   SCENIC_RATE_LIMITS: v.optional(v.pipe(v.string(), v.toLowerCase(), v.picklist(['on', 'off'])), 'on'),
   SCENIC_LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
   SCENIC_WEB_DIR: v.optional(v.string(), packagePath('dist/web')),

@@ -6,6 +6,7 @@ import { addGpxImport } from '../gpx/http';
 import { addMedia } from '../media/http';
 import type { Services } from '../services';
 import { addTiles } from '../tiles/http';
+import { addAppLinks } from './appLinks';
 import { replyWithFailure } from './failures';
 import { handlers } from './handlers';
 import { MAX_BODY_BYTES, readBodiesAsJson } from './jsonBodies';
@@ -28,6 +29,7 @@ const PLAIN_ROUTES: ((app: FastifyInstance, services: Services) => void | Promis
   addGpxImport,
   addMedia,
   addAccountExport,
+  addAppLinks,
 ];
 
 /** For all that is not a page: nothing in it may run, or be taken for another type. */

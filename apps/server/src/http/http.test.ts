@@ -17,7 +17,17 @@ writeFileSync(path.join(webDir, 'index.html'), '<title>Scenic</title>');
 writeFileSync(path.join(webDir, BUNDLE), 'start()');
 writeFileSync(path.join(webDir, `${BUNDLE}.gz`), gzipSync('start()'));
 
-const server = givenServer({ env: { SCENIC_WEB_DIR: webDir, SCENIC_RATE_LIMITS: 'on', SCENIC_PROXY_HOPS: '1' } });
+const FINGERPRINT = Array(32).fill('A1').join(':');
+
+const server = givenServer({
+  env: {
+    SCENIC_WEB_DIR: webDir,
+    SCENIC_RATE_LIMITS: 'on',
+    SCENIC_PROXY_HOPS: '1',
+    SCENIC_IOS_APP_ID: 'ABCDE12345.org.example.drive',
+    SCENIC_ANDROID_APP: `org.example.drive ${FINGERPRINT}`,
+  },
+});
 
 async function answerTo(url: string, init?: RequestInit) {
   const response = await fetch(server.url + url, init);
@@ -28,6 +38,16 @@ const post = (body: string, headers?: Record<string, string>) =>
 
 const start = { lat: 42.5, lng: 1.5 };
 const trip = { waypoints: [start, start], style: 'fastest' };
+
+test('the server names the phone apps that may open its links', async () => {
+  const wellKnown = async (name: string) => (await fetch(`${server.url}/.well-known/${name}`)).json();
+  expect(await wellKnown('apple-app-site-association')).toMatchObject({
+    applinks: { details: [{ appIDs: ['ABCDE12345.org.example.drive'] }] },
+  });
+  expect(await wellKnown('assetlinks.json')).toMatchObject([
+    { target: { package_name: 'org.example.drive', sha256_cert_fingerprints: [FINGERPRINT] } },
+  ]);
+});
 
 test('a server without maps is healthy, and says that it has none', async () => {
   expect(await server.client.health()).toEqual({ status: 'ok' });
