@@ -19,7 +19,7 @@ import { useSettings } from '../settings/settingsStore';
 import type { StackParams } from '../shell/screens';
 import { space } from '../theme/tokens';
 import { IconButton } from '../ui/IconButton';
-import { MapSheetLayout } from '../ui/MapSheetLayout';
+import { MapSheetFormLayout } from '../ui/MapSheetFormLayout';
 import { FailureNotice, Notice } from '../ui/Notice';
 import { BackButton, Screen } from '../ui/Screen';
 import { SheetScroll } from '../ui/SheetScroll';
@@ -73,7 +73,7 @@ function RoutePage({ route }: { route: RouteDetail | undefined }) {
   const { directions, isReversed, isReversing, reverseError, toggleReverse } = useRouteLine(route?.directions ?? null);
 
   return (
-    <MapSheetLayout
+    <MapSheetFormLayout
       map={(insets) =>
         route && <RouteMap directions={directions} landmarks={route.markers} cursor={cursor} insets={insets} />
       }
@@ -144,7 +144,7 @@ function RoutePage({ route }: { route: RouteDetail | undefined }) {
         {route && <OwnerRows route={route} />}
         {route && <RouteOpinions routeId={route.id} />}
       </SheetScroll>
-    </MapSheetLayout>
+    </MapSheetFormLayout>
   );
 }
 
