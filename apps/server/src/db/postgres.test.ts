@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { hasPostgres } from '@scenic/core/testing/needs';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { givenClub } from '../clubs/testing/givenClub';
 import { openInstallation } from '../installation';
+import { listen } from '../realtime/testing/listen';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { type PostgresCluster, startPostgresCluster } from '../testing/postgresCluster';
@@ -15,17 +18,32 @@ describe.runIf(hasPostgres())('on PostgreSQL', () => {
   beforeAll(() => void (cluster = startPostgresCluster()));
   afterAll(() => cluster.remove());
 
-  test('two servers migrate an empty database at once, and one outlives its restart', async () => {
-    const [first, second] = await Promise.all([open(cluster.url), open(cluster.url)]);
-    await second.close();
-    const server = await startServer(first, { host: '127.0.0.1', port: 0, web: false });
-    const client = createTestClient(server.url);
-    expect(await client.health()).toEqual({ status: 'ok' });
+  test('two servers migrate an empty database at once, share a chat, and outlive its restart', async () => {
+    const installations = await Promise.all([open(cluster.url), open(cluster.url)]);
+    const servers = await Promise.all(
+      installations.map((each) => startServer(each, { host: '127.0.0.1', port: 0, web: false })),
+    );
+    const [{ url, services }, other] = servers;
+    const { clubId, owner, member } = await givenClub({
+      services,
+      db: services.db,
+      clientFor: (token) => createTestClient(url, token),
+    });
+    const { texts } = await listen(other.url, member.token);
+    // The link between the servers comes back a moment after the database does.
+    const expectHeard = (text) =>
+      vi.waitFor(
+        async () => {
+          await owner.client.chat.send({ id: randomUUID(), clubId, text });
+          expect(texts).toContain(text);
+        },
+        { timeout: 30_000, interval: 300 },
+      );
 
+    await expectHeard('Before');
     cluster.restart();
-    await expect.poll(() => client.health(), { timeout: 30_000 }).toEqual({ status: 'ok' });
-    await server.close();
-    await first.close();
+    await expectHeard('After');
+    for (const closable of [...servers, ...installations]) await closable.close();
   });
 
   test('a database that is not there is named', async () => {

@@ -1,12 +1,12 @@
 import { Refusal } from '@scenic/core/api/errors';
 import type { Message } from '@scenic/core/chat/contract';
 import type { ServerEvents } from '@scenic/core/chat/events';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 import { readSession, type Session } from '../accounts/sessions';
 import { isNotBlocked } from '../moderation/blocks';
 import type { Services } from '../services';
+import { createServerLink } from './serverLink';
 
 export interface Realtime {
   /** Call these two once the change is committed. */
@@ -35,9 +35,8 @@ export function createRealtime(services: Pick<Services, 'db' | 'pool' | 'keys' |
     pingTimeout: 15_000,
   });
   // The embedded database has one server, and no LISTEN.
-  if (settings.DATABASE_URL) {
-    io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'The link between servers failed') }));
-  }
+  const link = settings.DATABASE_URL ? createServerLink(pool, settings.DATABASE_URL, log) : undefined;
+  if (link) io.adapter(link.adapter);
 
   io.use((socket, next) => {
     readSession(services, String(socket.handshake.auth.token)).then(
@@ -78,6 +77,9 @@ export function createRealtime(services: Pick<Services, 'db' | 'pool' | 'keys' |
       app.addHook('preClose', async () => void io.engine.close());
     },
     // Not `io.close()`, which would also close the HTTP server while requests are under way.
-    close: async () => io.sockets.adapter.close(),
+    async close() {
+      await io.sockets.adapter.close();
+      await link?.close();
+    },
   };
 }
