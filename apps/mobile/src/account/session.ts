@@ -3,9 +3,9 @@ import { api } from '../api/client';
 import { queryClient } from '../api/connection';
 import { setCredentials } from '../api/send';
 import { forgetSecret, keepSecret, readSecret } from '../device/keychain';
-import { outbox } from '../outbox/appOutbox';
 import { useSettings } from '../settings/settingsStore';
 import { useAccount } from './accountStore';
+import { forgetUnsentOf } from './forgetAccount';
 import { adoptProfile, keepProfileInStep, syncProfile } from './profileSync';
 
 const TOKEN = 'session';
@@ -54,5 +54,5 @@ export async function deleteAccount(): Promise<void> {
   const { profile } = useAccount.getState();
   await api.profile.delete();
   await becomeGuest('start');
-  if (profile) await outbox.removeAllOf(profile.id);
+  if (profile) await forgetUnsentOf(profile.id);
 }

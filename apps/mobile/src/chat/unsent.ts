@@ -50,3 +50,6 @@ export function sendMessage(message: Omit<Unsent, 'id' | 'hasFailed'>): void {
   change((all) => [...all, { ...message, id: randomUUID(), hasFailed: false }]);
   void messageSender.send();
 }
+
+export const forgetUnsentMessagesOf = (accountId: string): void =>
+  change((all) => all.filter((message) => message.accountId !== accountId));

@@ -46,3 +46,7 @@ export async function forgetDrive(id: string): Promise<void> {
   await loadWaitingDrives();
   await forgetFixes(id);
 }
+
+export async function forgetDrivesOf(accountId: string): Promise<void> {
+  for (const drive of await table.list()) if (drive.accountId === accountId) await forgetDrive(drive.id);
+}

@@ -150,3 +150,8 @@ export function followHunts(): void {
   useFlags.subscribe(stopIfBarred);
   reporter.start();
 }
+
+export async function forgetHuntsOf(accountId: string): Promise<void> {
+  if (useLastHunt.getState().last?.accountId === accountId) useLastHunt.setState({ last: null });
+  for (const kept of await unjudged.list()) if (kept.accountId === accountId) await unjudged.remove(kept.key);
+}
