@@ -140,7 +140,8 @@ describeInBrowser('navigation', () => {
     await tap('End drive');
     await page.getByRole('dialog').getByRole('button', { name: 'End drive' }).click();
     await page.getByRole('group', { name: /^Distance: 4\skm/ }).waitFor();
-    await expect.poll(stored, { timeout: 20_000 }).toContain('completed');
+    await expect.poll(stored, { timeout: 20_000 }).not.toContain('drivePlans');
+    expect(await stored()).toContain('waitingDrives');
     expect(await phone.isWatchingLocation()).toBe(false);
     await page.reload();
     await tap('Look around first');
