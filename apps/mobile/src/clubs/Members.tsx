@@ -27,6 +27,7 @@ import { ClubSheet } from './ClubSheet';
 import { ConfirmedRow } from './ConfirmedRow';
 import { InviteSheet } from './InviteSheet';
 import { Pane } from './Pane';
+import { ReportOwnerRow } from './ReportOwnerRow';
 
 export function Members({ club }: { club: Club }): ReactNode {
   const { t } = useTranslation();
@@ -66,6 +67,7 @@ export function Members({ club }: { club: Club }): ReactNode {
       </Section>
       <Section title={t('clubs.club')}>
         {isOwner && <ListRow icon={Pencil} title={t('clubs.edit')} onPress={() => setSheet('edit')} />}
+        <ReportOwnerRow clubId={club.id} targetType="club" targetId={club.id} title={t('moderation.report.club')} />
         <ExitRow club={club} isOwner={isOwner} />
       </Section>
       {sheet === 'edit' && <ClubSheet club={club} onClose={close} />}

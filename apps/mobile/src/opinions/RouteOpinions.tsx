@@ -21,7 +21,7 @@ export function RouteOpinions({ routeId }: { routeId: string }): ReactNode {
     <>
       <Section title={t('opinions.title')} gap={space.xs}>
         <RatingStars id={id} myStars={opinions.myStars} />
-        <Tags id={id} tags={opinions.tags} />
+        <Tags id={id} opinions={opinions} />
       </Section>
       <Comments target={{ targetType: 'route', targetId: id }} />
     </>

@@ -9,9 +9,10 @@ import { useChange } from '../api/useChange';
 import { space } from '../theme/tokens';
 import { Chip } from '../ui/Chip';
 import { PromptSheet } from '../ui/PromptSheet';
+import { ReportTags } from './ReportTags';
 
 /** A tap on a tag seconds it, or takes the driver's own back. */
-export function Tags({ id, tags }: { id: string; tags: Opinions['tags'] }): ReactNode {
+export function Tags({ id, opinions: { tags, othersTags } }: { id: string; opinions: Opinions }): ReactNode {
   const { t } = useTranslation();
   const [isAdding, setAdding] = useState(false);
   const outdates = [queries.opinions.key()];
@@ -36,6 +37,7 @@ export function Tags({ id, tags }: { id: string; tags: Opinions['tags'] }): Reac
         />
       ))}
       <Chip acts icon={Plus} label={t('opinions.addTag')} onPress={() => whenSignedIn(() => setAdding(true))} />
+      <ReportTags tags={othersTags} />
       {isAdding && (
         <PromptSheet
           title={t('opinions.addTag')}

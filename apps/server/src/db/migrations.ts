@@ -11,7 +11,7 @@ import { notificationsMigration } from '../notifications/tables';
 import { feedMigration } from '../feed/tables';
 import { mediaMigration } from '../media/tables';
 import { moderationMigration } from '../moderation/tables';
-import { opinionsMigration } from '../opinions/tables';
+import { opinionsMigration, tagIdsMigration } from '../opinions/tables';
 import { flagsMigration } from '../flags/tables';
 import { mapsMigration } from '../maps/tables';
 import { placesMigration } from '../places/tables';
@@ -49,4 +49,5 @@ export const MIGRATIONS: Migration[] = [
   drivesMigration,
   portfolioMigration,
   competeMigration,
+  tagIdsMigration,
 ];

@@ -55,3 +55,33 @@ test('members report what they can see, and staff list, dismiss and remove it, o
   await expect(owner.client.profile.get()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
   expect(await listReports(server.db)).toEqual([]);
 });
+
+test('a tag, a club’s name and its challenge can be reported and removed', async () => {
+  const { users, clubId, clubPost } = await givenScene(server);
+  const { owner, member, outsider } = users;
+  const route = { id: clubPost.routeId! };
+  const challengeId = randomUUID();
+  const fields = { title: 'Rude title', type: 'distance', target: 10, days: 7, isCompetition: false } as const;
+  await owner.client.challenges.create({ id: challengeId, clubId, ...fields });
+  for (const user of [owner, member]) await user.client.opinions.addTag({ ...route, tag: 'rude' });
+  const { othersTags } = await member.client.opinions.get(route);
+  const rude = othersTags.find(({ tag }) => tag === 'rude')!;
+  expect(rude.author.id).toBe(owner.id);
+
+  for (const target of [
+    { targetType: 'tag', targetId: rude.id },
+    { targetType: 'club', targetId: clubId },
+    { targetType: 'challenge', targetId: challengeId },
+  ] as const) {
+    await expect(outsider.client.moderation.report({ ...target, reason: 'abuse' })).rejects.toThrow('no such');
+    await member.client.moderation.report({ ...target, reason: 'abuse' });
+  }
+  for (const { id, authorId } of await listReports(server.db)) {
+    expect(authorId).toBe(owner.id);
+    await reports(String(id), 'remove');
+  }
+
+  expect((await member.client.opinions.get(route)).tags.map(({ tag }) => tag)).not.toContain('rude');
+  expect(await member.client.clubs.get({ clubId })).toMatchObject({ name: 'Club', description: '' });
+  expect((await member.client.challenges.list()).items.map(({ id }) => id)).not.toContain(challengeId);
+});

@@ -14,7 +14,7 @@ interface Reportable {
 }
 
 const deleteFrom =
-  (table: 'posts' | 'comments' | 'routes' | 'clubMessages' | 'groupDrives'): Reportable['remove'] =>
+  (table: 'posts' | 'comments' | 'routes' | 'clubMessages' | 'groupDrives' | 'challenges'): Reportable['remove'] =>
   (db, id) =>
     db.deleteFrom(table).where('id', '=', id).execute();
 
@@ -61,5 +61,41 @@ export const REPORTABLE: Record<ReportTarget['targetType'], Reportable> = {
         .where('clubId', 'in', clubIdsOf(db, viewerId))
         .executeTakeFirst(),
     remove: deleteFrom('groupDrives'),
+  },
+  tag: {
+    find: (db, viewerId, id) =>
+      db
+        .selectFrom('routeTags')
+        .select(['userId as authorId', 'tag as text'])
+        .where('id', '=', id)
+        .where('routeId', 'in', db.selectFrom('routes').select('id').where(isVisibleTo(viewerId)))
+        .executeTakeFirst(),
+    // It goes from the route, whoever else has seconded it.
+    remove: (db, id) =>
+      sql`delete from route_tags where (route_id, tag) = (select route_id, tag from route_tags where id = ${id})`.execute(
+        db,
+      ),
+  },
+  club: {
+    find: (db, viewerId, id) =>
+      db
+        .selectFrom('clubs')
+        .select(['ownerId as authorId', sql<string>`concat_ws(chr(10), name, description)`.as('text')])
+        .where('id', '=', id)
+        .where('id', 'in', clubIdsOf(db, viewerId))
+        .executeTakeFirst(),
+    // Only the words go: the members keep their club.
+    remove: (db, id) => db.updateTable('clubs').set({ name: 'Club', description: '' }).where('id', '=', id).execute(),
+  },
+  challenge: {
+    find: (db, viewerId, id) =>
+      db
+        .selectFrom('challenges')
+        .innerJoin('clubs', 'clubs.id', 'challenges.clubId')
+        .select(['ownerId as authorId', sql<string>`coalesce(title, '')`.as('text')])
+        .where('challenges.id', '=', id)
+        .where('clubId', 'in', clubIdsOf(db, viewerId))
+        .executeTakeFirst(),
+    remove: deleteFrom('challenges'),
   },
 };

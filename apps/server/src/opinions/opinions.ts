@@ -29,7 +29,36 @@ export async function readOpinions(db: Db, routeId: string, viewerId: string | u
     .orderBy('tag')
     .limit(TAGS_SHOWN)
     .execute();
-  return { myStars: rating?.stars ?? null, tags: tags.sort((a, b) => b.count - a.count || a.tag.localeCompare(b.tag)) };
+  return {
+    myStars: rating?.stars ?? null,
+    tags: tags.sort((a, b) => b.count - a.count || a.tag.localeCompare(b.tag)),
+    othersTags: viewerId && tags.length > 0 ? await listOthersTags(db, routeId, viewerId, tags) : [],
+  };
+}
+
+async function listOthersTags(
+  db: Db,
+  routeId: string,
+  viewerId: string,
+  shown: Opinions['tags'],
+): Promise<Opinions['othersTags']> {
+  const rows = await db
+    .selectFrom('routeTags')
+    .innerJoin('users', 'users.id', 'routeTags.userId')
+    .distinctOn('tag')
+    .select(['routeTags.id', 'tag', 'userId', 'displayName'])
+    .where('routeId', '=', routeId)
+    .where(
+      'tag',
+      'in',
+      shown.map(({ tag }) => tag),
+    )
+    .where('userId', '<>', viewerId)
+    .where(isNotBlocked(viewerId, 'routeTags.userId'))
+    .orderBy('tag')
+    .orderBy('routeTags.id')
+    .execute();
+  return rows.map(({ id, tag, userId, displayName }) => ({ id, tag, author: { id: userId, displayName } }));
 }
 
 export function rate(db: Db, userId: string, routeId: string, stars: Opinions['myStars']): Promise<void> {

@@ -1,9 +1,10 @@
 import type { STARS } from '@scenic/core/opinions/contract';
+import type { Generated } from 'kysely';
 import type { Migration } from '../db/schema';
 
 export interface OpinionTables {
   ratings: { routeId: string; userId: string; stars: (typeof STARS)[number] };
-  routeTags: { routeId: string; userId: string; tag: string };
+  routeTags: { id: Generated<string>; routeId: string; userId: string; tag: string };
 }
 
 /** A trigger keeps a route's average, so that it is also right after parallel ratings and a deleted account. */
@@ -39,4 +40,10 @@ export const opinionsMigration: Migration = {
       primary key (route_id, user_id, tag)
     );
     create index on route_tags (user_id);`,
+};
+
+/** A report names its target by an id. */
+export const tagIdsMigration: Migration = {
+  name: '073-tag-ids',
+  sql: 'alter table route_tags add id uuid not null unique default gen_random_uuid();',
 };

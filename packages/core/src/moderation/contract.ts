@@ -10,7 +10,7 @@ export const REPORT_REASONS = ['spam', 'abuse', 'dangerous', 'privacy', 'other']
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
 const ReportTargetSchema = v.object({
-  targetType: v.picklist(['user', 'post', 'comment', 'route', 'message', 'groupDrive']),
+  targetType: v.picklist(['user', 'post', 'comment', 'route', 'message', 'groupDrive', 'tag', 'club', 'challenge']),
   targetId: UuidSchema,
 });
 export type ReportTarget = v.InferOutput<typeof ReportTargetSchema>;

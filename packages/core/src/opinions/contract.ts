@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { DoneSchema } from '../api/done';
 import { withOptionalSession, withSession } from '../api/session';
-import { typedLine } from '../api/text';
+import { typedLine, UuidSchema } from '../api/text';
+import { AuthorSchema } from '../profile/profile';
 import { RouteIdSchema as id } from '../routes/route';
 
 export const TAG_LENGTH = { min: 2, max: 24 } as const;
@@ -19,6 +20,8 @@ export const OpinionsSchema = v.object({
   myStars: v.nullable(v.picklist(STARS)),
   /** The most used first. */
   tags: v.array(v.object({ tag: v.string(), count: v.number(), isMine: v.boolean() })),
+  /** One use of each of those tags by another driver, so that it can be reported. Empty for a guest. */
+  othersTags: v.array(v.object({ id: UuidSchema, tag: v.string(), author: AuthorSchema })),
 });
 export type Opinions = v.InferOutput<typeof OpinionsSchema>;
 

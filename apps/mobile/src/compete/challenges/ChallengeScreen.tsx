@@ -9,6 +9,7 @@ import { useProfile } from '../../account/accountStore';
 import { GuestInvitation } from '../../account/GuestInvitation';
 import { api, queries } from '../../api/client';
 import { ConfirmedRow } from '../../clubs/ConfirmedRow';
+import { ReportOwnerRow } from '../../clubs/ReportOwnerRow';
 import { useFormat } from '../../i18n/i18n';
 import type { StackParams } from '../../shell/screens';
 import { Button } from '../../ui/Button';
@@ -56,6 +57,14 @@ function Details({ challenge }: { challenge: Challenge }): ReactNode {
         </Text>
       </Section>
       {profile ? isCompetition && <Standings {...challenge} /> : <GuestInvitation />}
+      {club && (
+        <ReportOwnerRow
+          clubId={club.id}
+          targetType="challenge"
+          targetId={id}
+          title={t('moderation.report.challenge')}
+        />
+      )}
       {club?.isOwn && (
         <ConfirmedRow
           icon={Trash2}
