@@ -88,9 +88,10 @@ export function SwitchRow({
   onChange,
   ...text
 }: RowText & { large?: boolean; value: boolean; onChange: (value: boolean) => void }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const thumbColor = scheme === 'dark' ? colors.ink : colors.sheet;
   // react-native-web colours the thumb of a switch that is on by a prop of its own.
-  const thumb = { thumbColor: colors.sheet, activeThumbColor: colors.sheet };
+  const thumb = { thumbColor, activeThumbColor: thumbColor };
   return (
     <ListRow
       {...text}
