@@ -2,12 +2,12 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { COUNTRY_CODES } from '@scenic/core/geo/countries';
 import { DISPLAY_NAME_LENGTH, IdentitySchema } from '@scenic/core/profile/profile';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { queries } from '../api/client';
-import { useFormat } from '../i18n/i18n';
+import { useCountryOptions } from '../i18n/countryOptions';
 import { Select } from '../ui/Select';
 import { TextField } from '../ui/TextField';
 import { useProfile } from './accountStore';
@@ -42,19 +42,10 @@ export function NameField({ control }: { control: Control<NameForm> }): ReactNod
   );
 }
 
-export function useCountryOptions(codes: readonly string[] = COUNTRY_CODES): { value: string; label: string }[] {
-  const format = useFormat();
-  return useMemo(
-    () =>
-      codes.map((value) => ({ value, label: format.country(value) })).sort((a, b) => a.label.localeCompare(b.label)),
-    [codes, format],
-  );
-}
-
 export function HomeFields(): ReactNode {
   const { t } = useTranslation();
   const { country, region } = useProfile() ?? {};
-  const countries = useCountryOptions();
+  const countries = useCountryOptions(COUNTRY_CODES);
   const { data } = useQuery(
     queries.profile.regions.queryOptions({
       input: { country: country ?? NONE },

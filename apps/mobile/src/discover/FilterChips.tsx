@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queries } from '../api/client';
-import { useFormat } from '../i18n/i18n';
+import { useCountryOptions } from '../i18n/countryOptions';
 import { Button, ButtonRow } from '../ui/Button';
 import { Chip, ChipGroup, ChipRow } from '../ui/Chip';
 import { FailureNotice } from '../ui/Notice';
@@ -20,12 +20,9 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode {
-  const { t, i18n } = useTranslation();
-  const format = useFormat();
+  const { t } = useTranslation();
   const countries = useQuery(queries.routes.countries.queryOptions());
-  const countryOptions = (countries.data?.countries ?? [])
-    .map((value) => ({ value, label: format.country(value) }))
-    .sort((a, b) => a.label.localeCompare(b.label, i18n.language));
+  const countryOptions = useCountryOptions(countries.data?.countries);
 
   return (
     <ChipRow>

@@ -1,6 +1,7 @@
 import type { RouteSummary } from '@scenic/core/routes/route';
 import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { queries } from '../api/client';
+import { byCursor } from '../api/paging';
 import { useSettings } from '../settings/settingsStore';
 import { useDebounced } from '../ui/useDebounced';
 import { queryOf, type RouteFilters } from './filters';
@@ -15,8 +16,7 @@ export function useRoutes(filters: RouteFilters): RoutesQuery {
   return useInfiniteQuery(
     queries.routes.list.infiniteOptions({
       input: (cursor: string | undefined) => ({ ...query, language, cursor }),
-      initialPageParam: undefined,
-      getNextPageParam: (page) => page.nextCursor ?? undefined,
+      ...byCursor,
       placeholderData: keepPreviousData,
       select: allItems,
     }),

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { queries } from '../api/client';
 import { locate } from '../device/location';
 import { LocationNotice } from '../device/LocationNotice';
+import { useCountryOptions } from '../i18n/countryOptions';
 import { useFormat } from '../i18n/i18n';
 import { Chip, ChipRow } from '../ui/Chip';
 import { ChoiceSheet } from '../ui/Select';
@@ -19,13 +20,11 @@ interface VenueChipsProps {
 }
 
 export function VenueChips({ filters, onChange }: VenueChipsProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const format = useFormat();
   const [isChoosingCountry, setChoosingCountry] = useState(false);
   const { data } = useQuery(queries.venues.countries.queryOptions());
-  const countries = (data?.countries ?? [])
-    .map((value) => ({ value, label: format.country(value) }))
-    .sort((a, b) => a.label.localeCompare(b.label, i18n.language));
+  const countries = useCountryOptions(data?.countries);
   const locating = useMutation({ mutationFn: locate, onSuccess: ({ position }) => onChange({ near: position }) });
 
   return (

@@ -2,6 +2,7 @@ import type { LatLng } from '@scenic/core/geo/latLng';
 import type { Venue } from '@scenic/core/places/place';
 import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { queries } from '../api/client';
+import { byCursor } from '../api/paging';
 import { roughly } from '../places/namedPoint';
 
 export interface VenueFilters {
@@ -18,8 +19,7 @@ export function useVenues({ country, kind, near }: VenueFilters): VenuesQuery {
   return useInfiniteQuery(
     queries.venues.list.infiniteOptions({
       input: (cursor: string | undefined) => ({ country, kind, ...(near && roughly(near)), cursor }),
-      initialPageParam: undefined,
-      getNextPageParam: (page) => page.nextCursor ?? undefined,
+      ...byCursor,
       placeholderData: keepPreviousData,
       select: allItems,
     }),

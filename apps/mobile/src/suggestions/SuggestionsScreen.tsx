@@ -3,11 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../account/accountStore';
 import { GuestInvitation } from '../account/GuestInvitation';
-import { useCountryOptions } from '../account/IdentityFields';
 import { queries } from '../api/client';
 import { locate } from '../device/location';
 import { LocationNotice } from '../device/LocationNotice';
 import { THUMBNAIL_SIZE } from '../discover/RouteCard';
+import { useCountryOptions } from '../i18n/countryOptions';
 import { Screen } from '../ui/Screen';
 import { Select } from '../ui/Select';
 import { ListSkeleton } from '../ui/Skeleton';
@@ -23,7 +23,7 @@ export function SuggestionsScreen(): ReactNode {
   const profile = useProfile();
   const [country, setCountry] = useState(NOT_PICKED);
   const { data: located, refetch: locateAgain } = useQuery({ queryKey: ['located'], queryFn: locate, gcTime: 0 });
-  const countries = useCountryOptions(useQuery(queries.routes.countries.queryOptions()).data?.countries ?? []);
+  const countries = useCountryOptions(useQuery(queries.routes.countries.queryOptions()).data?.countries);
 
   const position = located?.position;
   const where = country ? { country } : position && { lat: roughly(position.lat), lng: roughly(position.lng) };
